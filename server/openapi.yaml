@@ -1,0 +1,1112 @@
+# Generated from server/contract by `npm run generate`. Do not edit.
+openapi: 3.0.3
+info:
+  title: Klasno API
+  version: 1.0.0
+  description: HTTP operations, and the Socket.IO events served at /socket.io.
+    Every failure has the Error shape, in HTTP bodies and in socket
+    acknowledgements. String lengths count code points.
+security:
+  - user: []
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      summary: Reports whether the server reaches its database, and the server's time.
+      security: []
+      responses:
+        "200":
+          description: The server is ready.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Health"
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/sign-in:
+    post:
+      operationId: signIn
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/Credentials"
+      responses:
+        "200":
+          description: A new session.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      summary: Rotates the refresh token. The old one stays valid until its successor
+        is used.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RefreshToken"
+      responses:
+        "200":
+          description: The renewed session.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RefreshToken"
+      responses:
+        "204":
+          description: The token family is revoked.
+        default:
+          $ref: "#/components/responses/Failure"
+  /me:
+    get:
+      operationId: getProfile
+      responses:
+        "200":
+          description: The signed-in user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Failure"
+    patch:
+      operationId: updateProfile
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProfileUpdate"
+      responses:
+        "200":
+          description: The updated user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Failure"
+  /classes:
+    get:
+      operationId: listClasses
+      summary: Lists the school's classes. Teachers and mentors only.
+      responses:
+        "200":
+          description: Classes by name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ClassList"
+        default:
+          $ref: "#/components/responses/Failure"
+  /lessons:
+    get:
+      operationId: listLessons
+      summary: Lists the caller's lessons that start in [from, to), a range of at most
+        62 days.
+      parameters:
+        - name: from
+          in: query
+          required: true
+          schema:
+            type: string
+            format: date-time
+        - name: to
+          in: query
+          required: true
+          schema:
+            type: string
+            format: date-time
+      responses:
+        "200":
+          description: Lessons by start time.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LessonList"
+        default:
+          $ref: "#/components/responses/Failure"
+  /lessons/{id}:
+    get:
+      operationId: getLesson
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          $ref: "#/components/responses/LessonResponse"
+        default:
+          $ref: "#/components/responses/Failure"
+  /lessons/{id}/open:
+    post:
+      operationId: openLesson
+      summary: Makes the lesson live, from 15 minutes before startsAt until endsAt.
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          $ref: "#/components/responses/LessonResponse"
+        default:
+          $ref: "#/components/responses/Failure"
+  /lessons/{id}/end:
+    post:
+      operationId: endLesson
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          $ref: "#/components/responses/LessonResponse"
+        default:
+          $ref: "#/components/responses/Failure"
+  /lessons/{id}/cancel:
+    post:
+      operationId: cancelLesson
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - name: scope
+          in: query
+          schema:
+            $ref: "#/components/schemas/SeriesScope"
+      responses:
+        "200":
+          $ref: "#/components/responses/LessonResponse"
+        default:
+          $ref: "#/components/responses/Failure"
+  /rooms/{id}/media-access:
+    post:
+      operationId: createMediaAccess
+      summary: Issues a media token for the caller's current space, after room:join.
+      security:
+        - user: []
+        - guest: []
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MediaAccessRequest"
+      responses:
+        "200":
+          description: The media server's address and a token that lasts 2 minutes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MediaAccess"
+        default:
+          $ref: "#/components/responses/Failure"
+  /media/webhook:
+    post:
+      operationId: receiveMediaWebhook
+      tags:
+        - raw
+      summary: Receives the media server's notifications, signed with its API secret.
+      security: []
+      responses:
+        "204":
+          description: The notification is accepted.
+        default:
+          $ref: "#/components/responses/Failure"
+components:
+  securitySchemes:
+    user:
+      type: http
+      scheme: bearer
+      description: The access token of a school account. The socket handshake sends it
+        as auth.token.
+    guest:
+      type: http
+      scheme: bearer
+      description: A consultation guest's session, valid for one room.
+  parameters:
+    ID:
+      name: id
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/UUID"
+  responses:
+    Failure:
+      description: The request failed and changed nothing.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/Error"
+    LessonResponse:
+      description: The lesson.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/Lesson"
+  schemas:
+    UUID:
+      type: string
+      format: uuid
+    ErrorCode:
+      type: string
+      enum:
+        - invalid_request
+        - payload_too_large
+        - text_empty
+        - text_too_long
+        - unauthenticated
+        - invalid_credentials
+        - session_expired
+        - forbidden
+        - not_found
+        - rate_limited
+        - unavailable
+        - internal
+        - not_enrolled
+        - outside_join_window
+        - lesson_status_conflict
+        - too_few_students
+        - groups_running
+        - room_not_open
+        - room_ended
+        - room_full
+        - not_in_room
+        - replaced
+        - removed
+        - host_only
+        - locked
+        - space_changed
+    Error:
+      type: object
+      required:
+        - code
+        - message
+      properties:
+        code:
+          $ref: "#/components/schemas/ErrorCode"
+        message:
+          type: string
+          description: Technical English. The app translates the code.
+    Health:
+      type: object
+      required:
+        - serverTime
+      properties:
+        serverTime:
+          type: string
+          format: date-time
+    Role:
+      type: string
+      enum:
+        - student
+        - teacher
+        - mentor
+    Locale:
+      type: string
+      enum:
+        - uk
+        - ru
+        - en
+    Person:
+      type: object
+      required:
+        - id
+        - displayName
+      properties:
+        id:
+          $ref: "#/components/schemas/UUID"
+        displayName:
+          type: string
+    User:
+      type: object
+      required:
+        - id
+        - email
+        - displayName
+        - role
+        - locale
+        - remindersEnabled
+      properties:
+        id:
+          $ref: "#/components/schemas/UUID"
+        email:
+          type: string
+        displayName:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        locale:
+          $ref: "#/components/schemas/Locale"
+        mentorId:
+          $ref: "#/components/schemas/UUID"
+        remindersEnabled:
+          type: boolean
+        deletionRequestedAt:
+          type: string
+          format: date-time
+    ProfileUpdate:
+      type: object
+      properties:
+        locale:
+          $ref: "#/components/schemas/Locale"
+        remindersEnabled:
+          type: boolean
+    Credentials:
+      type: object
+      required:
+        - email
+        - password
+      properties:
+        email:
+          type: string
+          maxLength: 320
+        password:
+          type: string
+          maxLength: 1000
+    RefreshToken:
+      type: object
+      required:
+        - refreshToken
+      properties:
+        refreshToken:
+          type: string
+          maxLength: 1000
+    Session:
+      type: object
+      required:
+        - accessToken
+        - refreshToken
+        - user
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        user:
+          $ref: "#/components/schemas/User"
+    Empty:
+      type: object
+    ClientEvents:
+      description: Payloads that a client emits, by event name. The acknowledgement is
+        { data } on success and { error } on failure. A rejected handshake
+        carries an Error in the connect_error's data.
+      type: object
+      properties:
+        time:sync:
+          $ref: "#/components/schemas/Empty"
+        chat:message:
+          $ref: "#/components/schemas/ChatMessageCommand"
+        chat:history:
+          $ref: "#/components/schemas/ChatHistoryCommand"
+        chat:delete:
+          $ref: "#/components/schemas/ChatMessageReference"
+        groups:preview:
+          $ref: "#/components/schemas/GroupPreviewCommand"
+        groups:assign:
+          $ref: "#/components/schemas/GroupAssignment"
+        groups:move:
+          $ref: "#/components/schemas/GroupMoveCommand"
+        groups:return:
+          $ref: "#/components/schemas/RoomReference"
+        hand:
+          $ref: "#/components/schemas/HandCommand"
+        hand:lower-all:
+          $ref: "#/components/schemas/RoomReference"
+        reaction:
+          $ref: "#/components/schemas/ReactionCommand"
+        moderation:mute:
+          $ref: "#/components/schemas/ParticipantReference"
+        moderation:mute-all:
+          $ref: "#/components/schemas/RoomReference"
+        moderation:lock:
+          $ref: "#/components/schemas/LockCommand"
+        moderation:remove:
+          $ref: "#/components/schemas/ParticipantReference"
+        moderation:readmit:
+          $ref: "#/components/schemas/ParticipantReference"
+        lobby:enter:
+          $ref: "#/components/schemas/RoomReference"
+        lobby:leave:
+          $ref: "#/components/schemas/RoomReference"
+        room:join:
+          $ref: "#/components/schemas/JoinCommand"
+        room:leave:
+          $ref: "#/components/schemas/RoomReference"
+    EventReplies:
+      description: The acknowledgement's data, for the client events that return any.
+      type: object
+      properties:
+        time:sync:
+          $ref: "#/components/schemas/Health"
+        chat:message:
+          $ref: "#/components/schemas/ChatMessage"
+        chat:history:
+          $ref: "#/components/schemas/ChatPage"
+        groups:preview:
+          $ref: "#/components/schemas/GroupAssignment"
+        lobby:enter:
+          $ref: "#/components/schemas/LessonStatusEvent"
+    ServerEvents:
+      description: Payloads that the server emits, by event name.
+      type: object
+      properties:
+        lesson:status:
+          $ref: "#/components/schemas/LessonStatusEvent"
+        lesson:attendance:
+          $ref: "#/components/schemas/AttendanceEvent"
+        schedule:changed:
+          $ref: "#/components/schemas/Empty"
+        chat:message:
+          $ref: "#/components/schemas/ChatMessage"
+        chat:delete:
+          $ref: "#/components/schemas/ChatMessageReference"
+        hand:
+          $ref: "#/components/schemas/HandsEvent"
+        reaction:
+          $ref: "#/components/schemas/ReactionEvent"
+        moderation:state:
+          $ref: "#/components/schemas/ModerationState"
+        moderation:readmit:
+          $ref: "#/components/schemas/RoomReference"
+        room:snapshot:
+          $ref: "#/components/schemas/RoomSnapshot"
+        room:exit:
+          $ref: "#/components/schemas/ExitEvent"
+        participant:update:
+          $ref: "#/components/schemas/ParticipantEvent"
+    Class:
+      type: object
+      required:
+        - id
+        - name
+        - studentCount
+      properties:
+        id:
+          $ref: "#/components/schemas/UUID"
+        name:
+          type: string
+        studentCount:
+          type: integer
+    ClassList:
+      type: object
+      required:
+        - classes
+      properties:
+        classes:
+          type: array
+          items:
+            $ref: "#/components/schemas/Class"
+    LessonStatus:
+      type: string
+      enum:
+        - scheduled
+        - live
+        - ended
+        - cancelled
+    SeriesScope:
+      type: string
+      description: This lesson only (the default), or this and the following lessons
+        of its series.
+      enum:
+        - this
+        - following
+    Lesson:
+      type: object
+      required:
+        - id
+        - roomId
+        - title
+        - teacher
+        - classId
+        - className
+        - startsAt
+        - endsAt
+        - status
+        - recordingEnabled
+        - studentCount
+        - waitingCount
+        - participantCount
+      properties:
+        id:
+          $ref: "#/components/schemas/UUID"
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        title:
+          type: string
+        teacher:
+          $ref: "#/components/schemas/Person"
+        classId:
+          $ref: "#/components/schemas/UUID"
+        className:
+          type: string
+        seriesId:
+          $ref: "#/components/schemas/UUID"
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        openedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+        status:
+          $ref: "#/components/schemas/LessonStatus"
+        recordingEnabled:
+          type: boolean
+        studentCount:
+          type: integer
+        waitingCount:
+          type: integer
+          description: Students in the Lobby.
+        participantCount:
+          type: integer
+          description: People in the room.
+    LessonList:
+      type: object
+      required:
+        - lessons
+      properties:
+        lessons:
+          type: array
+          items:
+            $ref: "#/components/schemas/Lesson"
+    LessonStatusEvent:
+      description: Sent to the host and the attendees of a lesson or consultation on
+        any screen.
+      type: object
+      required:
+        - roomId
+        - status
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        status:
+          $ref: "#/components/schemas/LessonStatus"
+    AttendanceEvent:
+      type: object
+      required:
+        - roomId
+        - waitingCount
+        - participantCount
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        waitingCount:
+          type: integer
+        participantCount:
+          type: integer
+    ChatMessage:
+      type: object
+      required:
+        - id
+        - threadId
+        - sequence
+        - clientId
+        - senderId
+        - senderName
+        - text
+        - sentAt
+      properties:
+        id:
+          $ref: "#/components/schemas/UUID"
+        threadId:
+          type: string
+          format: uuid
+          description: The ID of a space or of a mentor thread.
+        sequence:
+          type: integer
+          format: int64
+          description: Increases within a thread.
+        clientId:
+          $ref: "#/components/schemas/UUID"
+        senderId:
+          $ref: "#/components/schemas/UUID"
+        senderName:
+          type: string
+        text:
+          type: string
+        sentAt:
+          type: string
+          format: date-time
+    ChatPage:
+      description: At most 50 messages, oldest first.
+      type: object
+      required:
+        - messages
+        - hasEarlier
+      properties:
+        messages:
+          type: array
+          items:
+            $ref: "#/components/schemas/ChatMessage"
+        hasEarlier:
+          type: boolean
+    ChatMessageCommand:
+      description: A repeated clientId returns the stored message and sends no event.
+      type: object
+      required:
+        - roomId
+        - spaceId
+        - clientId
+        - text
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        spaceId:
+          $ref: "#/components/schemas/UUID"
+        clientId:
+          $ref: "#/components/schemas/UUID"
+        text:
+          type: string
+          description: 1 to 1000 code points after trimming.
+    ChatHistoryCommand:
+      type: object
+      required:
+        - roomId
+        - beforeSequence
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        beforeSequence:
+          type: integer
+          format: int64
+          minimum: 1
+          maximum: 9007199254740991
+    ChatMessageReference:
+      type: object
+      required:
+        - roomId
+        - messageId
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        messageId:
+          $ref: "#/components/schemas/UUID"
+    RoomSnapshot:
+      required:
+        - chat
+        - groups
+        - hands
+        - moderation
+        - roomId
+        - kind
+        - title
+        - host
+        - selfId
+        - spaceId
+        - openedAt
+        - recordingEnabled
+        - expectedAttendees
+        - participants
+        - media
+      properties:
+        chat:
+          $ref: "#/components/schemas/ChatPage"
+        groups:
+          description: Empty unless groups are running.
+          type: array
+          items:
+            $ref: "#/components/schemas/BreakoutGroup"
+        hands:
+          type: array
+          items:
+            $ref: "#/components/schemas/Hand"
+        moderation:
+          $ref: "#/components/schemas/ModerationState"
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        kind:
+          $ref: "#/components/schemas/RoomKind"
+        title:
+          type: string
+          description: Empty for a consultation.
+        host:
+          $ref: "#/components/schemas/Person"
+        selfId:
+          $ref: "#/components/schemas/UUID"
+        spaceId:
+          $ref: "#/components/schemas/UUID"
+        openedAt:
+          type: string
+          format: date-time
+        autoEndsAt:
+          type: string
+          format: date-time
+        recordingEnabled:
+          type: boolean
+        expectedAttendees:
+          type: array
+          items:
+            $ref: "#/components/schemas/Person"
+        participants:
+          description: Everyone who has joined, in every space and presence, in join order.
+          type: array
+          items:
+            $ref: "#/components/schemas/Participant"
+        media:
+          $ref: "#/components/schemas/MediaAccess"
+      description: One viewer's complete state, sent on a join, a reconnect and a move
+        to another space. A space is the main room (spaceId equals roomId) or a
+        breakout group (spaceId is the group's ID).
+      type: object
+    BreakoutGroup:
+      description: Its members are the participants whose spaceId is this ID.
+      type: object
+      required:
+        - id
+        - number
+      properties:
+        id:
+          $ref: "#/components/schemas/UUID"
+        number:
+          type: integer
+    GroupPreviewCommand:
+      description: Shuffles the students in the room into groups. Nothing is stored.
+      type: object
+      required:
+        - roomId
+        - size
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        size:
+          type: integer
+          minimum: 2
+          maximum: 3
+    GroupAssignment:
+      description: Participant IDs by group. Starting it sends everyone a
+        room:snapshot. Empty groups are dropped, and a student who joined after
+        the preview goes to the smallest group.
+      type: object
+      required:
+        - roomId
+        - groups
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        groups:
+          type: array
+          minItems: 1
+          maxItems: 100
+          items:
+            type: array
+            maxItems: 100
+            items:
+              $ref: "#/components/schemas/UUID"
+    GroupMoveCommand:
+      description: Moves a student to another group, or the host to a group or the
+        main room.
+      type: object
+      required:
+        - roomId
+        - participantId
+        - spaceId
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        participantId:
+          $ref: "#/components/schemas/UUID"
+        spaceId:
+          $ref: "#/components/schemas/UUID"
+    Hand:
+      type: object
+      required:
+        - participantId
+        - raisedAt
+      properties:
+        participantId:
+          $ref: "#/components/schemas/UUID"
+        raisedAt:
+          type: string
+          format: date-time
+    HandCommand:
+      description: Sets the caller's hand. The host names a participantId to lower
+        that hand.
+      type: object
+      required:
+        - roomId
+        - isRaised
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        isRaised:
+          type: boolean
+        participantId:
+          $ref: "#/components/schemas/UUID"
+    HandsEvent:
+      description: Every raised hand of every space, in raise order.
+      type: object
+      required:
+        - roomId
+        - hands
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        hands:
+          type: array
+          items:
+            $ref: "#/components/schemas/Hand"
+    Emoji:
+      type: string
+      enum:
+        - 👍
+        - ❤️
+        - 😂
+        - 👏
+        - 😮
+      x-enum-varnames:
+        - ThumbsUp
+        - Heart
+        - Laugh
+        - Clap
+        - Surprise
+    ReactionCommand:
+      type: object
+      required:
+        - roomId
+        - emoji
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        emoji:
+          $ref: "#/components/schemas/Emoji"
+    ReactionEvent:
+      type: object
+      required:
+        - roomId
+        - senderId
+        - senderName
+        - emoji
+        - at
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        senderId:
+          $ref: "#/components/schemas/UUID"
+        senderName:
+          type: string
+        emoji:
+          $ref: "#/components/schemas/Emoji"
+        at:
+          type: string
+          format: date-time
+    LockTarget:
+      type: string
+      enum:
+        - microphone
+        - chat
+        - board
+    Locks:
+      description: The host's locks. They apply to students in the main room.
+      type: object
+      required:
+        - microphone
+        - chat
+        - board
+      properties:
+        microphone:
+          type: boolean
+        chat:
+          type: boolean
+        board:
+          type: boolean
+    Restrictions:
+      description: What this viewer cannot use now (true means restricted), for any reason.
+      type: object
+      required:
+        - microphone
+        - camera
+        - chat
+        - board
+      properties:
+        microphone:
+          type: boolean
+        camera:
+          type: boolean
+        chat:
+          type: boolean
+        board:
+          type: boolean
+    ModerationState:
+      type: object
+      required:
+        - roomId
+        - locks
+        - isHostAbsent
+        - restrictions
+        - muteCount
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        locks:
+          $ref: "#/components/schemas/Locks"
+        isHostAbsent:
+          type: boolean
+          description: The host has been away for 2 minutes.
+        restrictions:
+          $ref: "#/components/schemas/Restrictions"
+        muteCount:
+          type: integer
+          description: How often the host has muted this viewer. The client mutes when it
+            increases.
+    LockCommand:
+      type: object
+      required:
+        - roomId
+        - target
+        - isLocked
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        target:
+          $ref: "#/components/schemas/LockTarget"
+        isLocked:
+          type: boolean
+    ParticipantReference:
+      type: object
+      required:
+        - roomId
+        - participantId
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        participantId:
+          $ref: "#/components/schemas/UUID"
+    RoomReference:
+      type: object
+      required:
+        - roomId
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+    JoinCommand:
+      description: The room:snapshot event precedes the acknowledgement.
+      type: object
+      required:
+        - roomId
+        - deviceId
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        deviceId:
+          $ref: "#/components/schemas/UUID"
+        isReconnect:
+          type: boolean
+          description: An automatic retry. It fails with `replaced` if another device has
+            joined since.
+        isListener:
+          type: boolean
+    MediaAccessRequest:
+      type: object
+      required:
+        - deviceId
+      properties:
+        deviceId:
+          $ref: "#/components/schemas/UUID"
+    MediaAccess:
+      description: The identity on the media server is the participant's ID.
+      type: object
+      required:
+        - url
+        - token
+        - spaceId
+      properties:
+        url:
+          type: string
+        token:
+          type: string
+        spaceId:
+          $ref: "#/components/schemas/UUID"
+    RoomKind:
+      type: string
+      enum:
+        - lesson
+        - consultation
+    ParticipantRole:
+      type: string
+      enum:
+        - host
+        - student
+        - guest
+    Presence:
+      type: string
+      enum:
+        - connected
+        - reconnecting
+        - left
+        - removed
+    Participant:
+      type: object
+      required:
+        - id
+        - displayName
+        - role
+        - presence
+        - spaceId
+        - isListener
+        - joinedAt
+      properties:
+        id:
+          $ref: "#/components/schemas/UUID"
+        displayName:
+          type: string
+        role:
+          $ref: "#/components/schemas/ParticipantRole"
+        presence:
+          $ref: "#/components/schemas/Presence"
+        spaceId:
+          $ref: "#/components/schemas/UUID"
+        isListener:
+          type: boolean
+        joinedAt:
+          type: string
+          format: date-time
+    ParticipantEvent:
+      type: object
+      required:
+        - roomId
+        - participant
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        participant:
+          $ref: "#/components/schemas/Participant"
+    ExitReason:
+      type: string
+      enum:
+        - ended
+        - replaced
+        - removed
+        - not_enrolled
+    ExitEvent:
+      description: The server has taken this connection out of the room. The client
+        does not retry.
+      type: object
+      required:
+        - roomId
+        - reason
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        reason:
+          $ref: "#/components/schemas/ExitReason"
