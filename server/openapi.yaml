@@ -281,6 +281,8 @@ components:
         - not_enrolled
         - outside_join_window
         - lesson_status_conflict
+        - recording_disabled
+        - recording_storage_full
         - too_few_students
         - groups_running
         - room_not_open
@@ -410,6 +412,8 @@ components:
       properties:
         time:sync:
           $ref: "#/components/schemas/Empty"
+        recording:state:
+          $ref: "#/components/schemas/RecordingState"
         chat:message:
           $ref: "#/components/schemas/ChatMessageCommand"
         chat:history:
@@ -471,6 +475,10 @@ components:
         lesson:attendance:
           $ref: "#/components/schemas/AttendanceEvent"
         schedule:changed:
+          $ref: "#/components/schemas/Empty"
+        recording:state:
+          $ref: "#/components/schemas/RecordingState"
+        recordings:changed:
           $ref: "#/components/schemas/Empty"
         chat:message:
           $ref: "#/components/schemas/ChatMessage"
@@ -615,6 +623,160 @@ components:
           type: integer
         participantCount:
           type: integer
+    RecordingStatus:
+      type: string
+      enum:
+        - processing
+        - ready
+        - failed
+    Recording:
+      type: object
+      required:
+        - id
+        - lessonId
+        - title
+        - className
+        - teacher
+        - status
+        - createdAt
+        - durationSec
+        - positionSec
+      properties:
+        id:
+          $ref: "#/components/schemas/UUID"
+        lessonId:
+          $ref: "#/components/schemas/UUID"
+        title:
+          type: string
+        className:
+          type: string
+        teacher:
+          $ref: "#/components/schemas/Person"
+        status:
+          $ref: "#/components/schemas/RecordingStatus"
+        createdAt:
+          type: string
+          format: date-time
+          description: When the capture started.
+        durationSec:
+          type: integer
+          description: 0 until the recording is ready.
+        positionSec:
+          type: integer
+          description: Where the caller stopped watching.
+        thumbnailUrl:
+          type: string
+          description: Signed. Present when the recording is ready.
+    RecordingList:
+      type: object
+      required:
+        - recordings
+      properties:
+        recordings:
+          type: array
+          items:
+            $ref: "#/components/schemas/Recording"
+        nextCursor:
+          type: string
+    RecordingDetail:
+      type: object
+      required:
+        - recording
+      properties:
+        recording:
+          $ref: "#/components/schemas/Recording"
+        playbackUrl:
+          type: string
+          description: Signed and valid for at least 6 hours.
+    RecordingProgress:
+      type: object
+      required:
+        - positionSec
+      properties:
+        positionSec:
+          type: integer
+          minimum: 0
+          maximum: 1000000
+    RecordingState:
+      description: The host sets it; everyone in the room, in any space, receives it.
+      type: object
+      required:
+        - roomId
+        - isRecording
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        isRecording:
+          type: boolean
+    RoomSnapshot:
+      properties:
+        isRecording:
+          type: boolean
+        chat:
+          $ref: "#/components/schemas/ChatPage"
+        groups:
+          description: Empty unless groups are running.
+          type: array
+          items:
+            $ref: "#/components/schemas/BreakoutGroup"
+        hands:
+          type: array
+          items:
+            $ref: "#/components/schemas/Hand"
+        moderation:
+          $ref: "#/components/schemas/ModerationState"
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        kind:
+          $ref: "#/components/schemas/RoomKind"
+        title:
+          type: string
+          description: Empty for a consultation.
+        host:
+          $ref: "#/components/schemas/Person"
+        selfId:
+          $ref: "#/components/schemas/UUID"
+        spaceId:
+          $ref: "#/components/schemas/UUID"
+        openedAt:
+          type: string
+          format: date-time
+        autoEndsAt:
+          type: string
+          format: date-time
+        recordingEnabled:
+          type: boolean
+        expectedAttendees:
+          type: array
+          items:
+            $ref: "#/components/schemas/Person"
+        participants:
+          description: Everyone who has joined, in every space and presence, in join order.
+          type: array
+          items:
+            $ref: "#/components/schemas/Participant"
+        media:
+          $ref: "#/components/schemas/MediaAccess"
+      required:
+        - chat
+        - groups
+        - hands
+        - moderation
+        - roomId
+        - kind
+        - title
+        - host
+        - selfId
+        - spaceId
+        - openedAt
+        - recordingEnabled
+        - expectedAttendees
+        - participants
+        - media
+      description: One viewer's complete state, sent on a join, a reconnect and a move
+        to another space. A space is the main room (spaceId equals roomId) or a
+        breakout group (spaceId is the group's ID).
+      type: object
     ChatMessage:
       type: object
       required:
@@ -702,73 +864,6 @@ components:
           $ref: "#/components/schemas/UUID"
         messageId:
           $ref: "#/components/schemas/UUID"
-    RoomSnapshot:
-      required:
-        - chat
-        - groups
-        - hands
-        - moderation
-        - roomId
-        - kind
-        - title
-        - host
-        - selfId
-        - spaceId
-        - openedAt
-        - recordingEnabled
-        - expectedAttendees
-        - participants
-        - media
-      properties:
-        chat:
-          $ref: "#/components/schemas/ChatPage"
-        groups:
-          description: Empty unless groups are running.
-          type: array
-          items:
-            $ref: "#/components/schemas/BreakoutGroup"
-        hands:
-          type: array
-          items:
-            $ref: "#/components/schemas/Hand"
-        moderation:
-          $ref: "#/components/schemas/ModerationState"
-        roomId:
-          $ref: "#/components/schemas/UUID"
-        kind:
-          $ref: "#/components/schemas/RoomKind"
-        title:
-          type: string
-          description: Empty for a consultation.
-        host:
-          $ref: "#/components/schemas/Person"
-        selfId:
-          $ref: "#/components/schemas/UUID"
-        spaceId:
-          $ref: "#/components/schemas/UUID"
-        openedAt:
-          type: string
-          format: date-time
-        autoEndsAt:
-          type: string
-          format: date-time
-        recordingEnabled:
-          type: boolean
-        expectedAttendees:
-          type: array
-          items:
-            $ref: "#/components/schemas/Person"
-        participants:
-          description: Everyone who has joined, in every space and presence, in join order.
-          type: array
-          items:
-            $ref: "#/components/schemas/Participant"
-        media:
-          $ref: "#/components/schemas/MediaAccess"
-      description: One viewer's complete state, sent on a join, a reconnect and a move
-        to another space. A space is the main room (spaceId equals roomId) or a
-        breakout group (spaceId is the group's ID).
-      type: object
     BreakoutGroup:
       description: Its members are the participants whose spaceId is this ID.
       type: object
