@@ -283,8 +283,19 @@ components:
         - lesson_status_conflict
         - recording_disabled
         - recording_storage_full
+        - board_full
+        - stroke_not_owned
         - too_few_students
         - groups_running
+        - poll_already_open
+        - poll_closed
+        - poll_duplicate_option
+        - already_voted
+        - video_url_invalid
+        - video_url_insecure
+        - video_url_unsupported
+        - video_changed
+        - video_during_groups
         - room_not_open
         - room_ended
         - room_full
@@ -414,6 +425,18 @@ components:
           $ref: "#/components/schemas/Empty"
         recording:state:
           $ref: "#/components/schemas/RecordingState"
+        board:stroke:
+          $ref: "#/components/schemas/BoardStrokeCommand"
+        board:draft:
+          $ref: "#/components/schemas/BoardDraftCommand"
+        board:erase:
+          $ref: "#/components/schemas/BoardEraseCommand"
+        board:clear:
+          $ref: "#/components/schemas/BoardClearCommand"
+        board:open:
+          $ref: "#/components/schemas/BoardOpenCommand"
+        board:sync:
+          $ref: "#/components/schemas/BoardSyncCommand"
         chat:message:
           $ref: "#/components/schemas/ChatMessageCommand"
         chat:history:
@@ -444,6 +467,18 @@ components:
           $ref: "#/components/schemas/ParticipantReference"
         moderation:readmit:
           $ref: "#/components/schemas/ParticipantReference"
+        poll:open:
+          $ref: "#/components/schemas/PollOpenCommand"
+        poll:vote:
+          $ref: "#/components/schemas/PollVoteCommand"
+        poll:close:
+          $ref: "#/components/schemas/PollReference"
+        video:start:
+          $ref: "#/components/schemas/VideoStartCommand"
+        video:state:
+          $ref: "#/components/schemas/VideoStateCommand"
+        video:stop:
+          $ref: "#/components/schemas/VideoReference"
         lobby:enter:
           $ref: "#/components/schemas/RoomReference"
         lobby:leave:
@@ -458,12 +493,16 @@ components:
       properties:
         time:sync:
           $ref: "#/components/schemas/Health"
+        board:sync:
+          $ref: "#/components/schemas/BoardChanges"
         chat:message:
           $ref: "#/components/schemas/ChatMessage"
         chat:history:
           $ref: "#/components/schemas/ChatPage"
         groups:preview:
           $ref: "#/components/schemas/GroupAssignment"
+        poll:vote:
+          $ref: "#/components/schemas/Poll"
         lobby:enter:
           $ref: "#/components/schemas/LessonStatusEvent"
     ServerEvents:
@@ -480,6 +519,16 @@ components:
           $ref: "#/components/schemas/RecordingState"
         recordings:changed:
           $ref: "#/components/schemas/Empty"
+        board:stroke:
+          $ref: "#/components/schemas/BoardStrokeEvent"
+        board:draft:
+          $ref: "#/components/schemas/BoardDraftEvent"
+        board:erase:
+          $ref: "#/components/schemas/BoardEraseEvent"
+        board:clear:
+          $ref: "#/components/schemas/BoardClearEvent"
+        board:open:
+          $ref: "#/components/schemas/BoardOpenEvent"
         chat:message:
           $ref: "#/components/schemas/ChatMessage"
         chat:delete:
@@ -492,6 +541,14 @@ components:
           $ref: "#/components/schemas/ModerationState"
         moderation:readmit:
           $ref: "#/components/schemas/RoomReference"
+        poll:open:
+          $ref: "#/components/schemas/PollEvent"
+        poll:vote:
+          $ref: "#/components/schemas/PollResultsEvent"
+        poll:close:
+          $ref: "#/components/schemas/PollResultsEvent"
+        video:state:
+          $ref: "#/components/schemas/VideoStateEvent"
         room:snapshot:
           $ref: "#/components/schemas/RoomSnapshot"
         room:exit:
@@ -712,6 +769,8 @@ components:
       properties:
         isRecording:
           type: boolean
+        board:
+          $ref: "#/components/schemas/BoardState"
         chat:
           $ref: "#/components/schemas/ChatPage"
         groups:
@@ -725,6 +784,10 @@ components:
             $ref: "#/components/schemas/Hand"
         moderation:
           $ref: "#/components/schemas/ModerationState"
+        poll:
+          $ref: "#/components/schemas/Poll"
+        video:
+          $ref: "#/components/schemas/SharedVideo"
         roomId:
           $ref: "#/components/schemas/UUID"
         kind:
@@ -777,6 +840,320 @@ components:
         to another space. A space is the main room (spaceId equals roomId) or a
         breakout group (spaceId is the group's ID).
       type: object
+    BoardTool:
+      type: string
+      enum:
+        - pen
+        - shape
+        - text
+    BoardShape:
+      type: string
+      enum:
+        - line
+        - arrow
+        - rectangle
+        - ellipse
+    BoardColor:
+      type: string
+      enum:
+        - black
+        - blue
+        - red
+        - green
+        - purple
+        - orange
+    BoardSize:
+      description: The line width or font size, from the smallest to the largest.
+      type: integer
+      minimum: 1
+      maximum: 3
+    BoardPoints:
+      description: Coordinates from 0 to 1 on a 3:4 board, as x0, y0, x1, y1 and so
+        on. A pen stroke has 1 to 500 points, a shape has its 2 end points and a
+        text has its top left corner.
+      type: array
+      minItems: 2
+      maxItems: 1000
+      items:
+        type: number
+        format: double
+    BoardStroke:
+      type: object
+      required:
+        - id
+        - revision
+        - authorId
+        - tool
+        - color
+        - size
+        - path
+      properties:
+        id:
+          $ref: "#/components/schemas/UUID"
+        revision:
+          type: integer
+          description: The board revision that added the stroke.
+        authorId:
+          $ref: "#/components/schemas/UUID"
+        tool:
+          $ref: "#/components/schemas/BoardTool"
+        shape:
+          $ref: "#/components/schemas/BoardShape"
+        color:
+          $ref: "#/components/schemas/BoardColor"
+        size:
+          $ref: "#/components/schemas/BoardSize"
+        path:
+          type: string
+          description: The points in the Encoded Polyline format with a precision of 4
+            decimals.
+        text:
+          type: string
+    BoardChanges:
+      description: One page of the changes after a revision. Each stroke, erase and
+        clear increments the board's revision by 1.
+      type: object
+      required:
+        - revision
+        - latestRevision
+        - clearedRevision
+        - strokes
+        - erasedRevisions
+      properties:
+        revision:
+          type: integer
+          description: The revision that this page leads to.
+        latestRevision:
+          type: integer
+          description: More pages follow while it exceeds revision.
+        clearedRevision:
+          type: integer
+          description: Every stroke below it is deleted.
+        strokes:
+          type: array
+          items:
+            $ref: "#/components/schemas/BoardStroke"
+        erasedRevisions:
+          description: The revision property of each earlier stroke that was erased.
+          type: array
+          items:
+            type: integer
+    BoardState:
+      description: The board of the viewer's space, with the first page of changes
+        after revision 0.
+      type: object
+      required:
+        - changes
+      properties:
+        openedAt:
+          type: string
+          format: date-time
+          description: Set while shown to everyone.
+        changes:
+          $ref: "#/components/schemas/BoardChanges"
+    BoardStrokeCommand:
+      description: A repeated id is acknowledged and changes nothing.
+      type: object
+      required:
+        - roomId
+        - spaceId
+        - id
+        - tool
+        - color
+        - size
+        - points
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        spaceId:
+          $ref: "#/components/schemas/UUID"
+        id:
+          $ref: "#/components/schemas/UUID"
+        tool:
+          $ref: "#/components/schemas/BoardTool"
+        shape:
+          $ref: "#/components/schemas/BoardShape"
+        color:
+          $ref: "#/components/schemas/BoardColor"
+        size:
+          $ref: "#/components/schemas/BoardSize"
+        points:
+          $ref: "#/components/schemas/BoardPoints"
+        text:
+          type: string
+          description: 1 to 200 code points after trimming.
+    BoardDraftCommand:
+      description: Part of a pen stroke or shape that is still being drawn. It is
+        never stored.
+      type: object
+      required:
+        - roomId
+        - spaceId
+        - id
+        - tool
+        - color
+        - size
+        - points
+        - startIndex
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        spaceId:
+          $ref: "#/components/schemas/UUID"
+        id:
+          $ref: "#/components/schemas/UUID"
+        tool:
+          $ref: "#/components/schemas/BoardTool"
+        shape:
+          $ref: "#/components/schemas/BoardShape"
+        color:
+          $ref: "#/components/schemas/BoardColor"
+        size:
+          $ref: "#/components/schemas/BoardSize"
+        points:
+          $ref: "#/components/schemas/BoardPoints"
+        startIndex:
+          description: The index of the first point. The points replace those from that
+            index on.
+          type: integer
+          minimum: 0
+          maximum: 5000
+    BoardEraseCommand:
+      description: Erases or undoes strokes. Unknown and already deleted strokes are
+        skipped.
+      type: object
+      required:
+        - roomId
+        - spaceId
+        - strokeIds
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        spaceId:
+          $ref: "#/components/schemas/UUID"
+        strokeIds:
+          type: array
+          minItems: 1
+          maxItems: 500
+          items:
+            $ref: "#/components/schemas/UUID"
+    BoardClearCommand:
+      type: object
+      required:
+        - roomId
+        - spaceId
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        spaceId:
+          $ref: "#/components/schemas/UUID"
+    BoardOpenCommand:
+      description: Shows or hides the board for the space. In the main room only the
+        host may.
+      type: object
+      required:
+        - roomId
+        - spaceId
+        - isOpen
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        spaceId:
+          $ref: "#/components/schemas/UUID"
+        isOpen:
+          type: boolean
+    BoardSyncCommand:
+      type: object
+      required:
+        - roomId
+        - spaceId
+        - afterRevision
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        spaceId:
+          $ref: "#/components/schemas/UUID"
+        afterRevision:
+          type: integer
+          minimum: 0
+          maximum: 2147483647
+    BoardStrokeEvent:
+      type: object
+      required:
+        - spaceId
+        - stroke
+      properties:
+        spaceId:
+          $ref: "#/components/schemas/UUID"
+        stroke:
+          $ref: "#/components/schemas/BoardStroke"
+    BoardDraftEvent:
+      type: object
+      required:
+        - spaceId
+        - id
+        - authorId
+        - tool
+        - color
+        - size
+        - path
+        - startIndex
+      properties:
+        spaceId:
+          $ref: "#/components/schemas/UUID"
+        id:
+          $ref: "#/components/schemas/UUID"
+        authorId:
+          $ref: "#/components/schemas/UUID"
+        tool:
+          $ref: "#/components/schemas/BoardTool"
+        shape:
+          $ref: "#/components/schemas/BoardShape"
+        color:
+          $ref: "#/components/schemas/BoardColor"
+        size:
+          $ref: "#/components/schemas/BoardSize"
+        path:
+          type: string
+          description: Encoded like the path of a BoardStroke.
+        startIndex:
+          type: integer
+    BoardEraseEvent:
+      type: object
+      required:
+        - spaceId
+        - revision
+        - erasedRevisions
+      properties:
+        spaceId:
+          $ref: "#/components/schemas/UUID"
+        revision:
+          type: integer
+        erasedRevisions:
+          type: array
+          items:
+            type: integer
+    BoardClearEvent:
+      type: object
+      required:
+        - spaceId
+        - revision
+      properties:
+        spaceId:
+          $ref: "#/components/schemas/UUID"
+        revision:
+          type: integer
+    BoardOpenEvent:
+      type: object
+      required:
+        - spaceId
+      properties:
+        spaceId:
+          $ref: "#/components/schemas/UUID"
+        openedAt:
+          type: string
+          format: date-time
+          description: Absent when the board is hidden.
     ChatMessage:
       type: object
       required:
@@ -1087,6 +1464,211 @@ components:
           $ref: "#/components/schemas/UUID"
         participantId:
           $ref: "#/components/schemas/UUID"
+    PollStatus:
+      type: string
+      enum:
+        - open
+        - closed
+    Poll:
+      description: A poll as one viewer may see it.
+      type: object
+      required:
+        - id
+        - question
+        - options
+        - status
+      properties:
+        id:
+          $ref: "#/components/schemas/UUID"
+        question:
+          type: string
+        options:
+          type: array
+          items:
+            type: string
+        status:
+          $ref: "#/components/schemas/PollStatus"
+        ownOptionIndex:
+          type: integer
+          description: The viewer's vote.
+        voteCounts:
+          description: Votes per option. A student gets them after voting or after the
+            close.
+          type: array
+          items:
+            type: integer
+    PollOpenCommand:
+      description: The client generates pollId. A repeated pollId is acknowledged and
+        changes nothing.
+      type: object
+      required:
+        - roomId
+        - pollId
+        - question
+        - options
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        pollId:
+          $ref: "#/components/schemas/UUID"
+        question:
+          type: string
+          description: 1 to 200 code points after trimming.
+        options:
+          type: array
+          minItems: 2
+          maxItems: 6
+          items:
+            type: string
+            description: 1 to 100 code points after trimming.
+    PollVoteCommand:
+      description: Repeating a vote is acknowledged. A different second vote fails
+        with already_voted.
+      type: object
+      required:
+        - roomId
+        - pollId
+        - optionIndex
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        pollId:
+          $ref: "#/components/schemas/UUID"
+        optionIndex:
+          type: integer
+          minimum: 0
+          maximum: 5
+    PollReference:
+      type: object
+      required:
+        - roomId
+        - pollId
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        pollId:
+          $ref: "#/components/schemas/UUID"
+    PollEvent:
+      type: object
+      required:
+        - roomId
+        - poll
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        poll:
+          $ref: "#/components/schemas/Poll"
+    PollResultsEvent:
+      type: object
+      required:
+        - roomId
+        - pollId
+        - voteCounts
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        pollId:
+          $ref: "#/components/schemas/UUID"
+        voteCounts:
+          type: array
+          items:
+            type: integer
+    SharedVideoKind:
+      type: string
+      enum:
+        - file
+        - youtube
+        - recording
+    SharedVideo:
+      description: While playing, the expected position is positionSec + (now - updatedAt).
+      type: object
+      required:
+        - id
+        - kind
+        - source
+        - title
+        - playing
+        - positionSec
+        - startedAt
+        - updatedAt
+      properties:
+        id:
+          $ref: "#/components/schemas/UUID"
+        kind:
+          $ref: "#/components/schemas/SharedVideoKind"
+        source:
+          type: string
+          description: An HTTPS URL, a YouTube video ID or a recording ID.
+        title:
+          type: string
+          description: Empty for YouTube.
+        playing:
+          type: boolean
+        positionSec:
+          type: number
+          format: double
+        startedAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+    VideoStartCommand:
+      description: Replaces the room's shared video and plays it. Exactly one of url
+        and recordingId is set. The client generates videoId. Repeating the
+        current videoId changes nothing.
+      type: object
+      required:
+        - roomId
+        - videoId
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        videoId:
+          $ref: "#/components/schemas/UUID"
+        url:
+          type: string
+        recordingId:
+          $ref: "#/components/schemas/UUID"
+    VideoStateCommand:
+      type: object
+      required:
+        - roomId
+        - videoId
+        - playing
+        - positionSec
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        videoId:
+          $ref: "#/components/schemas/UUID"
+        playing:
+          type: boolean
+        positionSec:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 86400
+    VideoReference:
+      type: object
+      required:
+        - roomId
+        - videoId
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        videoId:
+          $ref: "#/components/schemas/UUID"
+    VideoStateEvent:
+      description: The video property is absent after a stop.
+      type: object
+      required:
+        - roomId
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        video:
+          $ref: "#/components/schemas/SharedVideo"
     RoomReference:
       type: object
       required:
