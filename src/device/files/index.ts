@@ -1,0 +1,5 @@
+import type { FileAdapters } from '@/lib/adapters/files';
+
+export function createFileAdapters(): FileAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MediaAdapters } from '@/lib/adapters/media';
+
+export function createMediaAdapters(): MediaAdapters {
+  return {};
+}

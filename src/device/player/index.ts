@@ -1,0 +1,5 @@
+import type { PlayerAdapters } from '@/lib/adapters/player';
+
+export function createPlayerAdapters(): PlayerAdapters {
+  return {};
+}

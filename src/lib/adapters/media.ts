@@ -1,0 +1,1 @@
+export type MediaAdapters = Record<string, never>;

@@ -1,0 +1,1 @@
+export type PlayerAdapters = Record<string, never>;

@@ -1,0 +1,7 @@
+import { defineNamespace } from '../define-namespace';
+
+export const board = defineNamespace({
+  en: { errors: {} },
+  uk: { errors: {} },
+  ru: { errors: {} },
+});

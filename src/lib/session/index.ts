@@ -1,0 +1,8 @@
+export * from './account';
+export {
+  endGuestSession,
+  startGuestSession,
+  useCurrentUser,
+  useSession,
+  useViewerId,
+} from './session-store';
