@@ -39,5 +39,13 @@ CREATE TABLE sessions (
 CREATE INDEX sessions_user ON sessions (user_id);
 CREATE INDEX sessions_expiry ON sessions (expires_at);
 
+-- The one guest of a consultation. The ID is also the guest's participant ID.
+CREATE TABLE guest_sessions (
+    id           uuid PRIMARY KEY,
+    room_id      uuid NOT NULL UNIQUE,
+    display_name text NOT NULL,
+    expires_at   timestamptz NOT NULL
+);
+
 -- +goose Down
-DROP TABLE sessions, class_members, classes, users;
+DROP TABLE guest_sessions, sessions, class_members, classes, users;

@@ -31,7 +31,6 @@ CREATE TABLE participants (
     is_listener     boolean NOT NULL DEFAULT false,
     mute_count      integer NOT NULL DEFAULT 0,
     joined_at       timestamptz NOT NULL,
-    disconnected_at timestamptz,
     left_at         timestamptz,
     removed_at      timestamptz,
     PRIMARY KEY (room_id, id)

@@ -1,0 +1,4 @@
+package config
+
+// Consultation holds the settings of consultation links.
+type Consultation struct{}

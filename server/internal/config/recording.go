@@ -1,0 +1,4 @@
+package config
+
+// Recording holds the settings of lesson recording.
+type Recording struct{}

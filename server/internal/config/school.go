@@ -1,0 +1,4 @@
+package config
+
+// School holds the settings of mail and accounts.
+type School struct{}
