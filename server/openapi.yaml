@@ -1598,7 +1598,8 @@ components:
           $ref: "#/components/schemas/SharedVideoKind"
         source:
           type: string
-          description: An HTTPS URL, a YouTube video ID or a recording ID.
+          description: A file's URL, a YouTube video ID or a recording's signed playback
+            URL.
         title:
           type: string
           description: Empty for YouTube.

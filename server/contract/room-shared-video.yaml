@@ -15,7 +15,9 @@ components:
       properties:
         id: { $ref: '#/components/schemas/UUID' }
         kind: { $ref: '#/components/schemas/SharedVideoKind' }
-        source: { type: string, description: 'An HTTPS URL, a YouTube video ID or a recording ID.' }
+        source:
+          type: string
+          description: A file's URL, a YouTube video ID or a recording's signed playback URL.
         title: { type: string, description: Empty for YouTube. }
         playing: { type: boolean }
         positionSec: { type: number, format: double }
