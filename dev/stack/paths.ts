@@ -1,0 +1,10 @@
+import path from 'node:path';
+
+export const rootDirectory = path.resolve(__dirname, '../..');
+export const serverDirectory = path.join(rootDirectory, 'server');
+export const devDirectory = path.join(rootDirectory, 'dev');
+/** Build output. It can be deleted at any time. */
+export const cacheDirectory = path.join(devDirectory, '.cache');
+/** Files that the browser preview serves beside the bundle. */
+export const publicDirectory = path.join(devDirectory, 'public');
+export const clipDirectory = path.join(publicDirectory, 'clips');

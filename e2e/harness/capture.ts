@@ -1,0 +1,88 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page, test, type ViewportSize } from '@playwright/test';
+import path from 'node:path';
+
+import { rootDirectory } from '../../dev/stack/paths';
+import type { Schema } from './schema';
+
+type Locale = Schema<'Locale'>;
+
+const LOCALES = (process.env.SHOT_LOCALES ?? 'uk,ru,en').split(',') as Locale[];
+const VIEWPORTS = (process.env.SHOT_SIZES ?? '360x640,390x844').split(',').map((size) => {
+  const [width, height] = size.split('x').map(Number);
+  return { width, height };
+});
+const MAX_SETTLE_ATTEMPTS = 4;
+const SETTLE_INTERVAL_MS = 200;
+
+export interface CaptureOptions {
+  /** Replaces the default sizes, for example for a landscape screen. */
+  viewports?: ViewportSize[];
+}
+
+export function setLocale(page: Page, locale: Locale): Promise<void> {
+  return page.evaluate((value) => window.klasnoPreview.setLocale(value), locale);
+}
+
+/** Returns the positions of the text elements, which stop changing when transitions end. */
+function describeLayout(page: Page): Promise<string> {
+  return page.evaluate(() =>
+    [...document.querySelectorAll('[dir="auto"]')]
+      .map((element) => element.getBoundingClientRect())
+      .map(({ x, y }) => `${Math.round(x)},${Math.round(y)}`)
+      .join(),
+  );
+}
+
+/** Gives up after a few attempts, because some screens animate without end. */
+async function waitForStableLayout(page: Page): Promise<void> {
+  let previousLayout = await describeLayout(page);
+  for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt++) {
+    await page.waitForTimeout(SETTLE_INTERVAL_MS);
+    const layout = await describeLayout(page);
+    if (layout === previousLayout) return;
+    previousLayout = layout;
+  }
+}
+
+async function checkAccessibility(page: Page, name: string): Promise<void> {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    // These rules concern the preview's HTML page and a desktop keyboard, which a phone app lacks.
+    .disableRules([
+      'document-title',
+      'html-has-lang',
+      'meta-viewport',
+      'scrollable-region-focusable',
+    ])
+    .setLegacyMode()
+    .analyze();
+  const actual = violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`),
+  );
+  expect.soft(actual, `accessibility violations in ${name}`).toEqual([]);
+}
+
+/** Writes a screenshot for each language and size, then restores `currentLocale` and the size. */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  currentLocale: Locale,
+  { viewports = VIEWPORTS }: CaptureOptions = {},
+): Promise<void> {
+  const area = path.basename(test.info().file).split('.')[0];
+  const currentViewport = page.viewportSize();
+  for (const viewport of viewports) {
+    await page.setViewportSize(viewport);
+    for (const locale of LOCALES) {
+      await setLocale(page, locale);
+      await waitForStableLayout(page);
+      const fileName = `${name}.${locale}.${viewport.width}x${viewport.height}.png`;
+      await page.screenshot({ path: path.join(rootDirectory, 'screenshots', area, fileName) });
+    }
+  }
+  await checkAccessibility(page, name);
+  if (currentViewport) await page.setViewportSize(currentViewport);
+  await setLocale(page, currentLocale);
+  await waitForStableLayout(page);
+}

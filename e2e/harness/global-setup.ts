@@ -1,0 +1,1 @@
+export { buildStack as default } from '../../dev/stack/temporary-stack';

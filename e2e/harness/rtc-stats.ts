@@ -1,0 +1,83 @@
+import { expect, type Page } from '@playwright/test';
+
+export interface InboundTrack {
+  trackId: string;
+  participantId: string;
+  kind: 'audio' | 'video';
+  bytesReceived: number;
+  packetsReceived: number;
+  framesDecoded: number;
+  frameWidth: number;
+  frameHeight: number;
+  totalAudioEnergy: number;
+}
+
+export interface RtcStats {
+  framesDecoded: number;
+  audioBytesReceived: number;
+  audioEnergy: number;
+  bytesReceived: number;
+  bytesSent: number;
+  inboundTracks: InboundTrack[];
+}
+
+interface MediaWindow {
+  klasnoMedia: {
+    getStats(): Promise<{ inbound: InboundTrack[]; bytesSent: number; bytesReceived: number }>;
+  };
+}
+
+type Counter = 'bytesReceived' | 'framesDecoded' | 'totalAudioEnergy';
+
+export async function getRtcStats(page: Page): Promise<RtcStats> {
+  const { inbound, bytesReceived, bytesSent } = await page.evaluate(() =>
+    (window as unknown as MediaWindow).klasnoMedia.getStats(),
+  );
+  const sumCounter = (kind: InboundTrack['kind'], counter: Counter): number =>
+    inbound
+      .filter((track) => track.kind === kind)
+      .reduce((total, track) => total + track[counter], 0);
+  return {
+    framesDecoded: sumCounter('video', 'framesDecoded'),
+    audioBytesReceived: sumCounter('audio', 'bytesReceived'),
+    audioEnergy: sumCounter('audio', 'totalAudioEnergy'),
+    bytesReceived,
+    bytesSent,
+    inboundTracks: inbound,
+  };
+}
+
+/** The number of senders, or the senders themselves. */
+export type Senders = number | { id: string }[];
+
+/**
+ * Waits until the counter has increased since this call for exactly these senders: decoded frames
+ * for video, and the energy of the decoded samples for audio, so silence does not count.
+ */
+export async function expectMediaFrom(
+  page: Page,
+  kind: InboundTrack['kind'],
+  senders: Senders,
+): Promise<void> {
+  const counter = kind === 'video' ? 'framesDecoded' : 'totalAudioEnergy';
+  const firstValues = new Map<string, number>();
+
+  async function getActiveSenderIds(): Promise<string[]> {
+    const senderIds = new Set<string>();
+    for (const track of (await getRtcStats(page)).inboundTracks) {
+      if (track.kind !== kind) continue;
+      const firstValue = Math.min(firstValues.get(track.trackId) ?? Infinity, track[counter]);
+      firstValues.set(track.trackId, firstValue);
+      if (track[counter] > firstValue) senderIds.add(track.participantId);
+    }
+    return [...senderIds].sort();
+  }
+
+  const activeSenderIds = expect.poll(getActiveSenderIds, {
+    message: `participants whose ${kind} ${counter} increases`,
+    intervals: [200],
+    timeout: 60_000,
+  });
+  if (typeof senders === 'number') await activeSenderIds.toHaveLength(senders);
+  else await activeSenderIds.toEqual(senders.map(({ id }) => id).sort());
+}
