@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 
 import type { Schema } from '@/lib/api/api-error';
 
@@ -29,6 +29,9 @@ export function useServerEvent<Name extends ServerEventName>(
   name: Name,
   handler: (payload: ServerEventPayload<Name>) => void,
 ): void {
-  const handleEvent = useEffectEvent(handler);
-  useEffect(() => subscribeToServerEvent(name, (payload) => handleEvent(payload)), [name]);
+  const handlerRef = useRef(handler);
+  useLayoutEffect(() => {
+    handlerRef.current = handler;
+  });
+  useEffect(() => subscribeToServerEvent(name, (payload) => handlerRef.current(payload)), [name]);
 }

@@ -24,11 +24,21 @@ export const colors = {
   warning: '#FACC15',
   info: '#43E6FF',
   board: '#FAFAF7',
-  boardDot: '#D4D4D8',
-  boardInk: '#1F2937',
 } as const;
 
 export type ColorName = keyof typeof colors;
+
+export const boardColors = {
+  paper: colors.board,
+  grid: '#D4D4CE',
+  control: '#E8E8E4',
+  black: '#1E293B',
+  blue: '#2563EB',
+  red: '#DC2626',
+  green: '#047857',
+  purple: '#7C3AED',
+  orange: '#C2410C',
+} as const;
 
 export const gradients = {
   background: ['#0A0A0F', '#1A1A2E', '#16213E'],

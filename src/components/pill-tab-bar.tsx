@@ -1,0 +1,72 @@
+import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { useTranslation } from '@/lib/i18n';
+import { useTabBadges } from '@/lib/tab-badges';
+
+import { Text } from './text';
+
+/** How much of the preceding tab stays visible when the bar scrolls to the selected one. */
+const SCROLL_MARGIN = 96;
+
+/** Tabs that size to their labels and scroll when they do not fit. */
+export function PillTabBar({ state, descriptors, navigation }: MaterialTopTabBarProps): ReactNode {
+  const t = useTranslation();
+  const badges = useTabBadges();
+  const scrollRef = useRef<ScrollView>(null);
+  const tabOffsetsRef = useRef<number[]>([]);
+
+  useEffect(() => {
+    const offset = tabOffsetsRef.current[state.index] ?? 0;
+    scrollRef.current?.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN) });
+  }, [state.index]);
+
+  return (
+    <View className="mx-4 mb-1 mt-1 overflow-hidden rounded-control bg-well">
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow"
+      >
+        <View role="tablist" className="grow flex-row px-1">
+          {state.routes.map((route, index) => {
+            const label = descriptors[route.key].options.title ?? route.name;
+            const isSelected = index === state.index;
+            const hasBadge = badges[route.name] === true;
+            return (
+              <Pressable
+                key={route.key}
+                role="tab"
+                aria-selected={isSelected}
+                aria-label={hasBadge ? t('common.unreadTab', { label }) : label}
+                onLayout={(event) => {
+                  tabOffsetsRef.current[index] = event.nativeEvent.layout.x;
+                }}
+                onPress={() => navigation.navigate(route.name)}
+                className="min-h-[46px] grow py-1 active:opacity-70"
+              >
+                <View
+                  className={`grow items-center justify-center rounded-[10px] px-1 ${isSelected ? 'bg-control' : 'bg-transparent'}`}
+                >
+                  <Text
+                    variant="secondary"
+                    weight="medium"
+                    color={isSelected ? 'accent' : 'white'}
+                    className="tracking-[-0.3px]"
+                  >
+                    {label}
+                  </Text>
+                  {hasBadge && (
+                    <View className="absolute right-0.5 top-1.5 h-[7px] w-[7px] rounded-full bg-indicator" />
+                  )}
+                </View>
+              </Pressable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import { type ReactNode, useState } from 'react';
+import { Pressable } from 'react-native';
+
+import { PickerField } from './field';
+import { Icon, type IconName } from './icon';
+import { ROW_CLASS, RowGroup, RowLabel } from './list-row';
+import { Sheet } from './sheet';
+
+interface SelectFieldProps<Value> {
+  label: string;
+  value: Value | undefined;
+  options: readonly { value: Value; label: string; description?: string }[];
+  onChange: (value: Value) => void;
+  icon?: IconName;
+  placeholder?: string;
+  error?: string;
+  disabled?: boolean;
+  /** Shown in the sheet while `options` is empty. */
+  fallback?: ReactNode;
+}
+
+export function SelectField<Value extends string | number>({
+  value,
+  options,
+  onChange,
+  fallback,
+  ...fieldProps
+}: SelectFieldProps<Value>): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <PickerField
+        {...fieldProps}
+        valueLabel={options.find((option) => option.value === value)?.label}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={fieldProps.label}>
+        {options.length === 0 ? (
+          fallback
+        ) : (
+          <RowGroup>
+            {options.map((option) => (
+              <Pressable
+                key={option.value}
+                role="radio"
+                aria-checked={option.value === value}
+                className={`${ROW_CLASS} active:bg-card`}
+                onPress={() => {
+                  setIsOpen(false);
+                  onChange(option.value);
+                }}
+              >
+                <RowLabel label={option.label} description={option.description} />
+                {option.value === value && <Icon name="checkmark" size={22} color="accent" />}
+              </Pressable>
+            ))}
+          </RowGroup>
+        )}
+      </Sheet>
+    </>
+  );
+}
