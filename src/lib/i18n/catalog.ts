@@ -4,6 +4,7 @@ import { common } from './namespaces/common';
 import { consultation } from './namespaces/consultation';
 import { homework } from './namespaces/homework';
 import { lobby } from './namespaces/lobby';
+import { media } from './namespaces/media';
 import { mentorChat } from './namespaces/mentor-chat';
 import { polls } from './namespaces/polls';
 import { profile } from './namespaces/profile';
@@ -19,6 +20,7 @@ export const namespaces = {
   consultation,
   homework,
   lobby,
+  media,
   mentorChat,
   polls,
   profile,

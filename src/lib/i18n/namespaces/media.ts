@@ -17,15 +17,15 @@ export const media = defineNamespace({
       earpiece: 'Hold the phone to your ear, as in a phone call.',
     },
     background: 'Background',
-    changePicture: 'Change',
+    openGallery: 'Gallery',
     backgrounds: {
       none: 'None',
       blur: 'Blur',
       library: 'Library',
       classroom: 'Class',
-      mountains: 'Hills',
+      mountains: 'Peaks',
       space: 'Space',
-      gallery: 'Gallery',
+      gallery: 'My photo',
     },
     notification: {
       channelName: 'Ongoing call',
@@ -58,7 +58,7 @@ export const media = defineNamespace({
       earpiece: 'Тримайте телефон біля вуха, як під час дзвінка.',
     },
     background: 'Фон',
-    changePicture: 'Змінити',
+    openGallery: 'Галерея',
     backgrounds: {
       none: 'Немає',
       blur: 'Розмиття',
@@ -66,7 +66,7 @@ export const media = defineNamespace({
       classroom: 'Клас',
       mountains: 'Гори',
       space: 'Космос',
-      gallery: 'Галерея',
+      gallery: 'Моє фото',
     },
     notification: {
       channelName: 'Поточний дзвінок',
@@ -100,7 +100,7 @@ export const media = defineNamespace({
       earpiece: 'Держите телефон у уха, как во время звонка.',
     },
     background: 'Фон',
-    changePicture: 'Сменить',
+    openGallery: 'Галерея',
     backgrounds: {
       none: 'Нет',
       blur: 'Размытие',
@@ -108,7 +108,7 @@ export const media = defineNamespace({
       classroom: 'Класс',
       mountains: 'Горы',
       space: 'Космос',
-      gallery: 'Галерея',
+      gallery: 'Моё фото',
     },
     notification: {
       channelName: 'Текущий звонок',
