@@ -2,11 +2,13 @@ import { test as baseTest } from '@playwright/test';
 import path from 'node:path';
 
 import type { Environment } from '../../dev/stack/run-command';
+import type { Service } from '../../dev/stack/service';
 import { type Stack, startTemporaryStack } from '../../dev/stack/temporary-stack';
 import { Client, type ClientOptions } from './client';
 import { Mailbox } from './mailbox';
 import { School, type TestUser } from './school';
 import { SocketClient } from './socket-client';
+import { type PublisherOptions, startVideoPublishers } from './video-publishers';
 
 export { expect } from '@playwright/test';
 export type { Client, Mailbox, School, SocketClient, Stack, TestUser };
@@ -26,6 +28,12 @@ interface TestFixtures {
   openClient: (user: TestUser | null, options?: ClientOptions) => Promise<Client>;
   /** Connects a client that has a socket but no browser and no media. */
   connectSocket: (identity: TestUser | { accessToken: string }) => Promise<SocketClient>;
+  /** Joins users who publish looped video and audio without a browser. */
+  publishVideo: (
+    lesson: { id: string },
+    users: TestUser[],
+    options?: PublisherOptions,
+  ) => Promise<Service>;
 }
 
 /** Tests of one worker share a stack, so each creates its own users and lessons. */
@@ -79,5 +87,15 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       return client;
     });
     clients.forEach((client) => client.disconnect());
+  },
+
+  publishVideo: async ({ stack }, provide) => {
+    const simulators: Service[] = [];
+    await provide(async (lesson, users, options) => {
+      const simulator = await startVideoPublishers(stack, lesson, users, options);
+      simulators.push(simulator);
+      return simulator;
+    });
+    await Promise.all(simulators.map((simulator) => simulator.kill()));
   },
 });

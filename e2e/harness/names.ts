@@ -35,3 +35,10 @@ const NAMES: Record<Schema<'Role'>, string[]> = {
 export function getDisplayName(role: Schema<'Role'>, index: number): string {
   return NAMES[role][index % NAMES[role].length];
 }
+
+/** Returns a portrait from 1 to 6. Both the names and the portraits alternate female and male. */
+export function getPortraitNumber(displayName: string): number {
+  const studentIndex = NAMES.student.indexOf(displayName);
+  if (studentIndex >= 0) return ((studentIndex + 2) % 6) + 1;
+  return NAMES.teacher.indexOf(displayName) % 2 === 1 ? 6 : 1;
+}

@@ -1,0 +1,115 @@
+// `npm run dev`: starts the server, the media server, the mail sink, the simulated class and Expo.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { rmSync } from 'node:fs';
+import path from 'node:path';
+
+import { type Backend, createBackend, LOOPBACK_HOST } from '../stack/backend';
+import { createDatabaseIfMissing, getDevDatabaseUrl } from '../stack/database';
+import { buildMediaServer, buildProgram, getProgramPath } from '../stack/go-builds';
+import { clipDirectory, devDirectory, devStateDirectory, rootDirectory } from '../stack/paths';
+import { runCommand } from '../stack/run-command';
+import { Service } from '../stack/service';
+import { expoCliPath, expoEnvironment, preparePublicFiles } from '../stack/web-preview';
+import { checkPrerequisites } from './prerequisites';
+import { type LauncherSettings, readSettings } from './settings';
+
+/** The seed adds a joinable lesson when the previous one is nearly over. */
+const RESEED_INTERVAL_MS = 5 * 60_000;
+
+const logDirectory = path.join(devStateDirectory, 'logs');
+
+async function buildPrograms(): Promise<void> {
+  console.log('Building the server and the media server. The first build takes a few minutes.');
+  await Promise.all([
+    ...(['klasno', 'mailsink', 'seed', 'simulator'] as const).map(buildProgram),
+    buildMediaServer(),
+    preparePublicFiles(),
+  ]);
+}
+
+async function seedDatabase(backend: Backend): Promise<void> {
+  const { exitCode, stderr } = await runCommand(getProgramPath('seed'), ['-clips', clipDirectory], {
+    environment: backend.serverEnvironment,
+  });
+  if (exitCode !== 0) throw new Error(stderr.trim());
+}
+
+function printAddresses(backend: Backend, settings: LauncherSettings): void {
+  const appLine = settings.isPhone
+    ? `Phone         open the development build and scan the code below`
+    : `App           http://localhost:${settings.expoPort}`;
+  console.log(`
+  ${appLine}
+  API           ${backend.apiUrl}
+  Mail sink     ${backend.inboxUrl}
+  Logs          ${path.relative(rootDirectory, logDirectory)}
+  Test logins   student@klasno.test, teacher@klasno.test, mentor@klasno.test
+  Password      klasno-dev
+
+  Ctrl-C stops everything.
+`);
+}
+
+/** Serves the production entry to a phone, or the dev entry to a browser, until Expo exits. */
+async function runExpo(backend: Backend, settings: LauncherSettings): Promise<number> {
+  const targetArgs = settings.isPhone ? ['--dev-client', '--lan'] : ['--web', '--localhost'];
+  const expo = spawn(
+    process.execPath,
+    [expoCliPath, 'start', ...targetArgs, '--port', String(settings.expoPort)],
+    {
+      cwd: settings.isPhone ? rootDirectory : devDirectory,
+      stdio: 'inherit',
+      env: {
+        ...process.env,
+        ...expoEnvironment,
+        EXPO_PUBLIC_API_URL: backend.apiUrl,
+        REACT_NATIVE_PACKAGER_HOSTNAME: settings.isPhone ? settings.host : 'localhost',
+      },
+    },
+  );
+  process.on('exit', () => expo.kill());
+  await once(expo, 'exit');
+  return expo.exitCode ?? 0;
+}
+
+async function main(): Promise<number> {
+  const settings = await readSettings();
+  await checkPrerequisites();
+  const databaseUrl = getDevDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+  await buildPrograms();
+
+  rmSync(logDirectory, { recursive: true, force: true });
+  const backend = await createBackend({
+    databaseUrl,
+    host: settings.host,
+    ports: settings.ports,
+    allowedOrigins: ['localhost', LOOPBACK_HOST].map(
+      (host) => `http://${host}:${settings.expoPort}`,
+    ),
+    stateDirectory: devStateDirectory,
+    logDirectory,
+    serverEnvironment: { TOKEN_SECRET: settings.tokenSecret },
+  });
+  await seedDatabase(backend);
+  setInterval(() => seedDatabase(backend).catch(console.error), RESEED_INTERVAL_MS);
+  await backend.start();
+  if (settings.hasSimulator) {
+    await new Service({
+      name: 'simulator',
+      executable: getProgramPath('simulator'),
+      args: ['-api', backend.apiUrl, '-clips', clipDirectory],
+      logDirectory,
+    }).start();
+  }
+  printAddresses(backend, settings);
+  return runExpo(backend, settings);
+}
+
+// process.exit runs the exit handlers, which end every child process.
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit(0));
+main().then(process.exit, (error: Error) => {
+  console.error(`npm run dev: ${error.message}`);
+  process.exit(1);
+});

@@ -1,0 +1,5 @@
+package main
+
+import "context"
+
+func seedHomework(context.Context, *School) error { return nil }
