@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { userInfo } from 'node:os';
 import { Client, escapeIdentifier } from 'pg';
 
-const DEFAULT_SERVER_URL = 'postgres://postgres@127.0.0.1:5432';
-
+/** Returns DATABASE_URL, or else `klasno_dev` on localhost with the role that psql would use. */
 export function getDevDatabaseUrl(): string {
-  return process.env.DATABASE_URL ?? `${DEFAULT_SERVER_URL}/klasno_dev?sslmode=disable`;
+  const role = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
+  return process.env.DATABASE_URL ?? `postgres://${role}@127.0.0.1:5432/klasno_dev?sslmode=disable`;
 }
 
 function getDatabaseName(databaseUrl: string): string {
