@@ -1,31 +1,43 @@
 import type { MessagePath } from './define-namespace';
 import { board } from './namespaces/board';
+import { breakout } from './namespaces/breakout';
 import { common } from './namespaces/common';
 import { consultation } from './namespaces/consultation';
 import { homework } from './namespaces/homework';
 import { lobby } from './namespaces/lobby';
 import { media } from './namespaces/media';
 import { mentorChat } from './namespaces/mentor-chat';
+import { messages } from './namespaces/messages';
+import { moderation } from './namespaces/moderation';
+import { people } from './namespaces/people';
 import { polls } from './namespaces/polls';
 import { profile } from './namespaces/profile';
 import { recordings } from './namespaces/recordings';
 import { room } from './namespaces/room';
+import { roomChat } from './namespaces/room-chat';
+import { roomExit } from './namespaces/room-exit';
 import { schedule } from './namespaces/schedule';
 import { sharedVideo } from './namespaces/shared-video';
 import { signIn } from './namespaces/sign-in';
 
 export const namespaces = {
   board,
+  breakout,
   common,
   consultation,
   homework,
   lobby,
   media,
   mentorChat,
+  messages,
+  moderation,
+  people,
   polls,
   profile,
   recordings,
   room,
+  roomChat,
+  roomExit,
   schedule,
   sharedVideo,
   signIn,
