@@ -1,0 +1,7 @@
+export { AutoEndNotice, HostAbsentNotice } from './notices';
+export { ExitScreen } from './exit-screen';
+export { JoiningScreen } from './joining-screen';
+export { LeaveButton, LeaveSheet, EndRoomButton, useBackButton } from './leave';
+export { createMediaModule } from './media-module';
+export { MediaReconnectingOverlay, SocketReconnectingNotice } from './reconnecting';
+export { useConnectionTimeout } from './use-connection-timeout';

@@ -1,0 +1,78 @@
+import { type ReactElement, useEffect } from 'react';
+import { Linking } from 'react-native';
+
+import { showSnackbar } from '@/components/snackbar';
+import { playHaptic } from '@/lib/haptics';
+import { translate, useTranslation } from '@/lib/i18n';
+import { useMediaSession, useMediaState } from '@/lib/media';
+
+import { ControlButton, usePresenceStore, useRestrictions } from '../presence';
+
+function explainRestriction(): void {
+  const { isHostAbsent } = usePresenceStore.getState().moderation;
+  showSnackbar(translate(isHostAbsent ? 'room.hostAbsent' : 'moderation.microphoneLocked'));
+}
+
+export function MicrophoneButton(): ReactElement {
+  const t = useTranslation();
+  const media = useMediaSession();
+  const isOn = useMediaState((state) => state.isMicOn);
+  const isLocked = useRestrictions().microphone;
+
+  function toggleMicrophone(): void {
+    playHaptic();
+    void media.setMic(!isOn);
+  }
+
+  const action = t(isOn ? 'room.mute' : 'room.unmute');
+  return (
+    <ControlButton
+      icon={isOn ? 'mic' : 'mic-off'}
+      label={isLocked ? t('room.microphoneLocked') : action}
+      tone={isOn ? 'default' : 'off'}
+      isLocked={isLocked}
+      onPress={isLocked ? explainRestriction : toggleMicrophone}
+      testID="microphone-button"
+    />
+  );
+}
+
+export function CameraButton(): ReactElement {
+  const t = useTranslation();
+  const media = useMediaSession();
+  const isOn = useMediaState((state) => state.isCameraOn);
+  const isLocked = useRestrictions().camera;
+
+  const action = t(isOn ? 'room.cameraOff' : 'room.cameraOn');
+  return (
+    <ControlButton
+      icon={isOn ? 'videocam' : 'videocam-off'}
+      label={isLocked ? t('room.cameraLocked') : action}
+      tone={isOn ? 'default' : 'off'}
+      isLocked={isLocked}
+      onPress={isLocked ? explainRestriction : () => media.setCamera(!isOn)}
+      testID="camera-button"
+    />
+  );
+}
+
+/** Explains why a device was turned off, for each issue that occurs while the caller is mounted. */
+export function useMediaIssueSnackbar(): void {
+  const { store } = useMediaSession();
+  useEffect(
+    () =>
+      store.subscribe(({ issue }, previous) => {
+        if (!issue || issue === previous.issue) return;
+        const settingsAction = {
+          label: translate('room.openSettings'),
+          onPress: () => void Linking.openSettings(),
+        };
+        const isDenied = issue.code === 'camera_denied' || issue.code === 'microphone_denied';
+        showSnackbar(
+          translate(`media.issues.${issue.code}`),
+          isDenied ? settingsAction : undefined,
+        );
+      }),
+    [store],
+  );
+}

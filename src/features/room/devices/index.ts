@@ -1,0 +1,3 @@
+export { CameraButton, MicrophoneButton, useMediaIssueSnackbar } from './device-buttons';
+export { DevicesRow, DevicesSheet } from './devices-sheet';
+export { DataSaverRow, IncomingVideoRow, IncomingVideoShortcut } from './incoming-video';

@@ -1,0 +1,99 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Screen } from '@/components/screen';
+
+import { GroupsSheet, GroupsShortcuts } from './breakout';
+import { ChatButton, ChatPanel } from './chat';
+import {
+  AutoEndNotice,
+  HostAbsentNotice,
+  LeaveSheet,
+  MediaReconnectingOverlay,
+  SocketReconnectingNotice,
+  useBackButton,
+} from './connection';
+import {
+  CameraButton,
+  DevicesSheet,
+  IncomingVideoShortcut,
+  MicrophoneButton,
+  useMediaIssueSnackbar,
+} from './devices';
+import { HandBadge, HandButton } from './hands';
+import { LocksSheet, LocksShortcut } from './moderation';
+import { PeopleSheet } from './people-sheet';
+import { useLayoutStore } from './presence';
+import { ReactionButton, ReactionPicker } from './reactions';
+import { RoomHeader } from './room-header';
+import { RoomStage } from './room-stage';
+import { ToolsButton, ToolsSheet } from './tools-sheet';
+
+interface LiveRoomProps {
+  /** The socket or the media has been down for too long, so the Lobby is offered. */
+  hasTimedOut: boolean;
+  onExit: () => void;
+  onReturnToLobby: () => void;
+}
+
+/** Each shortcut renders only when it applies; with none the row has no height. */
+function Shortcuts(): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="shrink-0 grow-0"
+      contentContainerClassName="gap-2 px-3"
+    >
+      <GroupsShortcuts />
+      <LocksShortcut />
+      <IncomingVideoShortcut />
+    </ScrollView>
+  );
+}
+
+function ControlBar(): ReactElement {
+  return (
+    <View className="mx-3 mb-2 flex-row justify-between gap-1 rounded-bar border border-line bg-control-bar p-2">
+      <MicrophoneButton />
+      <CameraButton />
+      <HandButton />
+      <ReactionButton />
+      <ChatButton />
+      <ToolsButton />
+    </View>
+  );
+}
+
+export function LiveRoom({ onExit, ...reconnecting }: LiveRoomProps): ReactElement {
+  const isFullScreen = useLayoutStore((state) => state.isFullScreen);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useBackButton(onExit);
+  useMediaIssueSnackbar();
+
+  return (
+    <View className="flex-1" testID="room-screen">
+      <Screen variant="flat">
+        {!isFullScreen && <RoomHeader onExit={onExit} />}
+        <SocketReconnectingNotice {...reconnecting} />
+        <AutoEndNotice />
+        <HostAbsentNotice />
+        {!isFullScreen && <Shortcuts />}
+        <View className="flex-1">
+          <RoomStage />
+          <MediaReconnectingOverlay {...reconnecting} />
+          <ReactionPicker />
+        </View>
+        {!isFullScreen && <ControlBar />}
+      </Screen>
+      <ChatPanel />
+      <ToolsSheet />
+      <PeopleSheet />
+      <DevicesSheet />
+      <LocksSheet />
+      <GroupsSheet Badge={HandBadge} />
+      <LeaveSheet onExit={onExit} />
+    </View>
+  );
+}

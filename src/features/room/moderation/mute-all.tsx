@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { showSnackbar } from '@/components/snackbar';
+import { playHaptic } from '@/lib/haptics';
+import { translate, useTranslation } from '@/lib/i18n';
+
+import { runRoomCommand, ToolButton } from '../presence';
+
+async function muteAll(): Promise<void> {
+  playHaptic();
+  if (await runRoomCommand('moderation:mute-all', {})) {
+    showSnackbar(translate('moderation.mutedAll'));
+  }
+}
+
+export function MuteAllTool(): ReactElement {
+  const t = useTranslation();
+  return <ToolButton icon="mic-off" label={t('moderation.muteAll')} onPress={muteAll} />;
+}
+
+export function MuteAllButton(): ReactElement {
+  const t = useTranslation();
+  return (
+    <Button
+      icon="mic-off"
+      label={t('moderation.muteAll')}
+      variant="secondary"
+      size="small"
+      className="max-w-[55%]"
+      onPress={muteAll}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { ExpectedAttendees } from './expected-attendees';
+export { PeopleList } from './people-list';

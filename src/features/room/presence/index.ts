@@ -1,0 +1,10 @@
+export * from './commands';
+export { ControlButton } from './control-button';
+export * from './layout-store';
+export { PersonRow, SectionLabel } from './person-row';
+export * from './presence-store';
+export * from './room-connection';
+export type { RoomModule } from './room-module';
+export * from './selectors';
+export { ShortcutChip } from './shortcut-chip';
+export { ToolButton } from './tool-button';

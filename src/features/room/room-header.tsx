@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/chip';
+import { Text } from '@/components/text';
+import { useTranslation } from '@/lib/i18n';
+import { formatDuration, useServerNowMs } from '@/lib/time';
+
+import { LeaveButton } from './connection';
+import { PeopleButton } from './people-sheet';
+import { useGroupNumber, usePresenceStore, useSpaceId } from './presence';
+
+function ElapsedTime(): ReactElement {
+  const openedAt = usePresenceStore((state) => state.openedAt);
+  const nowMs = useServerNowMs();
+  return (
+    <Text variant="secondary" style={{ fontVariant: ['tabular-nums'] }}>
+      {formatDuration((nowMs - Date.parse(openedAt)) / 1000)}
+    </Text>
+  );
+}
+
+export function RoomHeader({ onExit }: { onExit: () => void }): ReactElement {
+  const t = useTranslation();
+  const title = usePresenceStore((state) => state.title);
+  const groupNumber = useGroupNumber(useSpaceId());
+
+  return (
+    <View className="flex-row items-center gap-2 py-2 pl-4 pr-3">
+      <View className="flex-1">
+        <Text variant="heading" role="heading" numberOfLines={1}>
+          {title || t('room.consultation')}
+        </Text>
+        <View className="min-h-6 flex-row items-center gap-2" testID="room-status">
+          {groupNumber !== undefined && (
+            <Chip label={t('breakout.groupName', { number: groupNumber })} />
+          )}
+          <ElapsedTime />
+        </View>
+      </View>
+      <PeopleButton />
+      <LeaveButton onExit={onExit} />
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { GroupsOverview } from './breakout';
+import { HandBadge } from './hands';
+import { ExpectedAttendees } from './people';
+import {
+  selectIsAlone,
+  useAreGroupsRunning,
+  useIsHost,
+  useIsInGroup,
+  useLayoutStore,
+  usePresenceStore,
+} from './presence';
+import { ReactionOverlay } from './reactions';
+import { TileGrid } from './tiles';
+
+/**
+ * Arranges the tiles around the board or the shared video. Each part keeps its position among its
+ * siblings, so that a change of stage or of full screen remounts none of the others.
+ */
+export function RoomStage(): ReactElement {
+  const stage = useLayoutStore((state) => state.stage);
+  const isFullScreen = useLayoutStore((state) => state.isFullScreen);
+  const isAlone = usePresenceStore(selectIsAlone);
+  const isHost = useIsHost();
+  const isInGroup = useIsInGroup();
+  const isHostOutsideGroups = useAreGroupsRunning() && isHost && !isInGroup;
+
+  if (isHostOutsideGroups && stage === null) return <GroupsOverview Badge={HandBadge} />;
+  return (
+    <>
+      {!isFullScreen && (
+        <View className={stage === 'board' ? 'h-[104px]' : 'min-h-[88px] flex-1'}>
+          <TileGrid Badge={HandBadge} />
+          {stage === 'video' && <ReactionOverlay />}
+        </View>
+      )}
+      {stage === null && isAlone && (isHost || isInGroup) && <ExpectedAttendees />}
+      {stage !== 'video' && <ReactionOverlay />}
+    </>
+  );
+}

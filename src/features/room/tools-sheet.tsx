@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { RowGroup } from '@/components/list-row';
+import { Sheet } from '@/components/sheet';
+import { useTranslation } from '@/lib/i18n';
+
+import { GroupsTool } from './breakout';
+import { EndRoomButton } from './connection';
+import { DataSaverRow, DevicesRow, IncomingVideoRow } from './devices';
+import { LocksRow, MuteAllTool } from './moderation';
+import {
+  closePanel,
+  ControlButton,
+  openPanel,
+  useIsHost,
+  useIsPanelOpen,
+  useRoomKind,
+} from './presence';
+
+export function ToolsButton(): ReactElement {
+  const t = useTranslation();
+  return (
+    <ControlButton
+      icon="grid"
+      label={t(`room.tools.${useRoomKind()}`)}
+      onPress={() => openPanel('tools')}
+      testID="tools-button"
+    />
+  );
+}
+
+export function ToolsSheet(): ReactElement {
+  const t = useTranslation();
+  const isOpen = useIsPanelOpen('tools');
+  const kind = useRoomKind();
+  const isHost = useIsHost();
+  const isModerator = isHost && kind === 'lesson';
+
+  return (
+    <Sheet isOpen={isOpen} onClose={() => closePanel('tools')} title={t(`room.tools.${kind}`)}>
+      <View className="flex-row flex-wrap gap-2">
+        <GroupsTool />
+        {isModerator && <MuteAllTool />}
+      </View>
+      <RowGroup>
+        {isModerator && <LocksRow />}
+        <DevicesRow />
+        <DataSaverRow />
+        <IncomingVideoRow />
+      </RowGroup>
+      {isHost && <EndRoomButton />}
+    </Sheet>
+  );
+}
