@@ -13,7 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type GestureType } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import { boardColors } from '@/lib/theme/board-colors';
+import { boardColors } from '@/lib/theme';
 
 import type { BoardStroke } from './drawing';
 import { BOARD_SIZE } from './geometry';

@@ -11,7 +11,7 @@ import {
 } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 
-import { boardColors } from '@/lib/theme/board-colors';
+import { boardColors } from '@/lib/theme';
 
 import { getFontSize, getLineWidth, type Drawing } from './drawing';
 import { BOARD_SIZE, type Point } from './geometry';
@@ -33,7 +33,11 @@ export class BoardPainter {
     this.fillPaint.setAntiAlias(true);
   }
 
-  paintDrawing(canvas: SkCanvas, drawing: Drawing, color: string = boardColors[drawing.color]): void {
+  paintDrawing(
+    canvas: SkCanvas,
+    drawing: Drawing,
+    color: string = boardColors[drawing.color],
+  ): void {
     const [origin] = drawing.points;
     if (!origin) return;
     if (drawing.text) {
