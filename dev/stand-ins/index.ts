@@ -2,6 +2,7 @@ import type { Adapters } from '@/lib/adapters';
 
 import { filesStandIn } from './files';
 import { mediaStandIn } from './media';
+import { playerStandIn } from './player';
 import { storageStandIn } from './storage';
 
 /** Browser implementations of what the production entry takes from src/device. */
@@ -10,7 +11,7 @@ export const standIns: Adapters = {
 
   media: mediaStandIn,
 
-  player: {},
+  player: playerStandIn,
 
   storage: storageStandIn,
 };
