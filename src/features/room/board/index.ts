@@ -1,0 +1,3 @@
+export { BoardShortcut, BoardTool } from './board-buttons';
+export { boardModule } from './board-module';
+export { BoardStage } from './board-stage';

@@ -1,0 +1,44 @@
+import { array, object, string, type InferType } from 'yup';
+
+export const MIN_OPTION_COUNT = 2;
+export const MAX_OPTION_COUNT = 6;
+
+const MAX_QUESTION_LENGTH = 200;
+const MAX_OPTION_LENGTH = 100;
+
+function collapseWhiteSpace(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+const optionSchema = object({
+  text: string()
+    .transform(collapseWhiteSpace)
+    .required('polls.form.optionRequired')
+    .test('length', 'polls.form.optionTooLong', (text) => [...text].length <= MAX_OPTION_LENGTH),
+});
+
+export const pollSchema = object({
+  question: string()
+    .transform(collapseWhiteSpace)
+    .required('polls.form.questionRequired')
+    .test(
+      'length',
+      'polls.form.questionTooLong',
+      (text) => [...text].length <= MAX_QUESTION_LENGTH,
+    ),
+  options: array(optionSchema)
+    .required()
+    .test('unique', (options, context) => {
+      const texts = options.map(({ text }) => text);
+      const index = texts.findIndex((text, textIndex) => text && texts.indexOf(text) < textIndex);
+      const path = `options[${index}].text`;
+      return index < 0 || context.createError({ path, message: 'polls.form.optionDuplicate' });
+    }),
+});
+
+export type PollFormValues = InferType<typeof pollSchema>;
+
+export const EMPTY_POLL_FORM: PollFormValues = {
+  question: '',
+  options: [{ text: '' }, { text: '' }],
+};

@@ -1,0 +1,108 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { Chip } from '@/components/chip';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { useTranslation } from '@/lib/i18n';
+
+import {
+  closePanel,
+  runRoomCommand,
+  useIsHost,
+  useIsPanelOpen,
+  usePresenceStore,
+} from '../presence';
+import { PollBallot } from './poll-ballot';
+import { PollForm } from './poll-form';
+import { countVotes, PollResults } from './poll-results';
+import { EMPTY_POLL_FORM, pollSchema } from './poll-schema';
+import { usePollStore, type Poll } from './poll-store';
+
+export function PollSheet(): ReactElement {
+  const t = useTranslation();
+  const isOpen = useIsPanelOpen('poll');
+  const isHost = useIsHost();
+  const poll = usePollStore((state) => (state.isComposing ? undefined : state.poll));
+  const form = useForm({ resolver: yupResolver(pollSchema), defaultValues: EMPTY_POLL_FORM });
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={() => closePanel('poll')}
+      title={poll ? t('polls.title') : t('polls.newPoll')}
+    >
+      {poll && <PollDetails key={poll.id} poll={poll} />}
+      {!poll && isHost && <PollForm form={form} />}
+    </Sheet>
+  );
+}
+
+function PollDetails({ poll }: { poll: Poll }): ReactElement {
+  const t = useTranslation();
+  const isHost = useIsHost();
+  const isOpen = poll.status === 'open';
+  const canVote = isOpen && !isHost && poll.ownOptionIndex === undefined;
+
+  return (
+    <>
+      <View className="-mt-1 flex-row flex-wrap items-center gap-2">
+        <Chip label={t(`polls.status.${poll.status}`)} tone={isOpen ? 'success' : 'neutral'} />
+        {!canVote && <Turnout poll={poll} />}
+      </View>
+      <Text variant="title" className="mb-1">
+        {poll.question}
+      </Text>
+      {canVote ? <PollBallot poll={poll} /> : <PollResults poll={poll} />}
+      {isHost && <HostAction poll={poll} />}
+      {!isHost && !canVote && (
+        <Text variant="secondary" className="py-1 text-center">
+          {t(isOpen ? 'polls.votedHint' : 'polls.closedHint')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function Turnout({ poll }: { poll: Poll }): ReactElement {
+  const t = useTranslation();
+  const presentCount = usePresenceStore(
+    ({ participants }) =>
+      participants.filter(
+        ({ role, presence }) => role !== 'host' && presence !== 'left' && presence !== 'removed',
+      ).length,
+  );
+  const count = countVotes(poll);
+  return (
+    <Text variant="secondary">
+      {poll.status === 'open'
+        ? t('polls.turnout', { voted: count, total: Math.max(count, presentCount) })
+        : t('polls.voteCount', { count })}
+    </Text>
+  );
+}
+
+function HostAction({ poll }: { poll: Poll }): ReactElement {
+  const t = useTranslation();
+  const [isClosing, setIsClosing] = useState(false);
+
+  async function closePoll(): Promise<void> {
+    setIsClosing(true);
+    await runRoomCommand('poll:close', { pollId: poll.id });
+    setIsClosing(false);
+  }
+
+  return poll.status === 'open' ? (
+    <Button label={t('polls.close')} isLoading={isClosing} onPress={() => void closePoll()} />
+  ) : (
+    <Button
+      label={t('polls.newPoll')}
+      icon="add"
+      variant="secondary"
+      onPress={() => usePollStore.setState({ isComposing: true })}
+    />
+  );
+}
