@@ -4,6 +4,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import type { CaptureDevice, PermissionStatus } from '@/lib/adapters/media';
 
 const BLUETOOTH_PERMISSION_API_LEVEL = 31;
+const NOTIFICATION_PERMISSION_API_LEVEL = 33;
 
 function readStatus({ status }: PermissionResponse): PermissionStatus {
   return status;
@@ -27,8 +28,13 @@ export async function requestPermission(device: CaptureDevice): Promise<Permissi
   );
 }
 
-/** Android routes a call to Bluetooth headphones only with this permission. */
+/** For Bluetooth headphones, and for the notification that leads back to a call. */
 export async function requestOptionalPermissions(): Promise<void> {
-  if (Platform.OS !== 'android' || Platform.Version < BLUETOOTH_PERMISSION_API_LEVEL) return;
-  await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
+  if (Platform.OS !== 'android') return;
+  const { BLUETOOTH_CONNECT, POST_NOTIFICATIONS } = PermissionsAndroid.PERMISSIONS;
+  const permissions = [
+    ...(Platform.Version >= BLUETOOTH_PERMISSION_API_LEVEL ? [BLUETOOTH_CONNECT] : []),
+    ...(Platform.Version >= NOTIFICATION_PERMISSION_API_LEVEL ? [POST_NOTIFICATIONS] : []),
+  ];
+  if (permissions.length > 0) await PermissionsAndroid.requestMultiple(permissions);
 }
