@@ -15,8 +15,6 @@ var contractSource []byte
 
 // LoadContract parses openapi.yaml once and returns the shared document.
 var LoadContract = sync.OnceValues(func() (*openapi3.T, error) {
-	// The details quote the rejected value, which may be a password or a message.
-	openapi3.SchemaErrorDetailsDisabled = true
 	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
 	contract, err := openapi3.NewLoader().LoadFromData(contractSource)
 	if err != nil {

@@ -28,4 +28,6 @@ type Publisher interface {
 	Publish(name string, payload any, channels ...Channel)
 	// IsConnected reports whether the connection is still open.
 	IsConnected(connectionID string) bool
+	// CloseConnection closes the transport in the background. The client reconnects by itself.
+	CloseConnection(connectionID string)
 }

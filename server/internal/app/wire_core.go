@@ -1,0 +1,68 @@
+package app
+
+import (
+	"context"
+	"errors"
+
+	"klasno/server/internal/auth"
+	"klasno/server/internal/chat"
+	"klasno/server/internal/httpapi"
+	"klasno/server/internal/jobs"
+	"klasno/server/internal/lesson"
+	"klasno/server/internal/media"
+	"klasno/server/internal/realtime"
+	"klasno/server/internal/room"
+	"klasno/server/internal/room/hand"
+	"klasno/server/internal/room/mediasync"
+	"klasno/server/internal/room/moderation"
+	"klasno/server/internal/room/reaction"
+	"klasno/server/internal/room/roomchat"
+	"klasno/server/internal/roomlifecycle"
+	"klasno/server/internal/user"
+)
+
+type coreServices struct {
+	Users      *user.Service
+	Sessions   *auth.Service
+	Events     *realtime.Server
+	Media      *media.Client
+	Messages   *chat.Store
+	Rooms      *room.Registry
+	Lobby      *room.Lobby
+	Lessons    *lesson.Service
+	Moderation *moderation.Service
+	Lifecycle  *roomlifecycle.Service
+}
+
+// wireCore wires accounts, lessons and the call with its hands, reactions, chat and moderation.
+func (a *App) wireCore() {
+	a.Users = user.NewService(a.DB)
+	a.Sessions = auth.NewService(a.DB, a.Clock, a.Users, a.Config.TokenSecret, a.Config.AccessTokenTTL)
+	a.Events = realtime.NewServer(a.Clock, a.Sessions)
+	a.Media = media.NewClient(a.Config.Media)
+	a.Messages = chat.NewStore(a.DB, a.Clock)
+	a.Rooms = room.NewRegistry(a.DB, a.Clock, a.Events)
+	a.Lobby = room.NewLobby()
+	a.Lessons = lesson.NewService(a.DB, a.Clock, a.Events, a.Rooms, a.Lobby)
+
+	mediaSync := mediasync.NewService(a.Rooms, a.Media)
+	hands := hand.NewService(a.DB, a.Clock, a.Rooms)
+	roomChat := roomchat.NewService(a.Rooms, a.Messages)
+	a.Moderation = moderation.NewService(a.Rooms, mediaSync)
+	a.Lifecycle = roomlifecycle.NewService(roomlifecycle.Dependencies{
+		Clock: a.Clock, Events: a.Events, Rooms: a.Rooms, Lobby: a.Lobby, Hooks: &a.hooks,
+		Media: mediaSync, Hands: hands, Lessons: a.Lessons,
+	})
+
+	a.hooks.GetMeeting = append(a.hooks.GetMeeting, a.Lessons.GetMeeting)
+	a.hooks.AddToSnapshot = append(a.hooks.AddToSnapshot, hands.AddToSnapshot, roomChat.AddToSnapshot, moderation.AddToSnapshot)
+	a.handlers.AccountHandlers = httpapi.AccountHandlers{DB: a.DB, Clock: a.Clock, Sessions: a.Sessions, Users: a.Users}
+	a.handlers.LessonHandlers = httpapi.LessonHandlers{Lessons: a.Lessons, Lifecycle: a.Lifecycle, Media: a.Media, MediaSync: mediaSync}
+	a.routes = append(a.routes, realtime.NewTimeRoute(a.Clock))
+	a.routes = append(a.routes, realtime.NewLifecycleRoutes(a.Lifecycle)...)
+	a.routes = append(a.routes, realtime.NewConversationRoutes(hands, reaction.NewService(a.Clock, a.Rooms), roomChat, a.Moderation)...)
+	a.jobs = append(a.jobs, jobs.Job{Name: "sweep-rooms", Schedule: "@every 3s", Run: func(ctx context.Context) error {
+		// Rooms go first, so that an evicted client is told why before its socket closes.
+		return errors.Join(a.Lifecycle.Sweep(ctx), a.Events.DisconnectRevoked(ctx))
+	}})
+}
