@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Screen } from '@/components/screen';
 
+import { BoardShortcut } from './board';
 import { GroupsSheet, GroupsShortcuts } from './breakout';
 import { ChatButton, ChatPanel } from './chat';
 import {
@@ -24,10 +25,12 @@ import {
 import { HandBadge, HandButton } from './hands';
 import { LocksSheet, LocksShortcut } from './moderation';
 import { PeopleSheet } from './people-sheet';
+import { PollSheet, PollShortcut } from './polls';
 import { useLayoutStore } from './presence';
 import { ReactionButton, ReactionPicker } from './reactions';
 import { RoomHeader } from './room-header';
 import { RoomStage } from './room-stage';
+import { SharedVideoSheet, SharedVideoShortcut } from './shared-video';
 import { ToolsButton, ToolsSheet } from './tools-sheet';
 
 interface LiveRoomProps {
@@ -47,6 +50,9 @@ function Shortcuts(): ReactElement {
       contentContainerClassName="gap-2 px-3"
     >
       <GroupsShortcuts />
+      <PollShortcut />
+      <SharedVideoShortcut />
+      <BoardShortcut />
       <LocksShortcut />
       <IncomingVideoShortcut />
     </ScrollView>
@@ -93,6 +99,8 @@ export function LiveRoom({ onExit, ...reconnecting }: LiveRoomProps): ReactEleme
       <DevicesSheet />
       <LocksSheet />
       <GroupsSheet Badge={HandBadge} />
+      <PollSheet />
+      <SharedVideoSheet />
       <LeaveSheet onExit={onExit} />
     </View>
   );

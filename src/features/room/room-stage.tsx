@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BoardStage } from './board';
 import { GroupsOverview } from './breakout';
 import { HandBadge } from './hands';
 import { ExpectedAttendees } from './people';
@@ -13,6 +14,7 @@ import {
   usePresenceStore,
 } from './presence';
 import { ReactionOverlay } from './reactions';
+import { SharedVideoStage } from './shared-video';
 import { TileGrid } from './tiles';
 
 /**
@@ -30,10 +32,20 @@ export function RoomStage(): ReactElement {
   if (isHostOutsideGroups && stage === null) return <GroupsOverview Badge={HandBadge} />;
   return (
     <>
+      {stage === 'video' && (
+        <View className={isFullScreen ? 'flex-1' : 'px-3 pb-2'}>
+          <SharedVideoStage />
+        </View>
+      )}
       {!isFullScreen && (
         <View className={stage === 'board' ? 'h-[104px]' : 'min-h-[88px] flex-1'}>
           <TileGrid Badge={HandBadge} />
           {stage === 'video' && <ReactionOverlay />}
+        </View>
+      )}
+      {stage === 'board' && (
+        <View className={isFullScreen ? 'flex-1' : 'flex-1 px-3 pb-2'}>
+          <BoardStage />
         </View>
       )}
       {stage === null && isAlone && (isHost || isInGroup) && <ExpectedAttendees />}

@@ -5,10 +5,12 @@ import { RowGroup } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
 import { useTranslation } from '@/lib/i18n';
 
+import { BoardTool } from './board';
 import { GroupsTool } from './breakout';
 import { EndRoomButton } from './connection';
 import { DataSaverRow, DevicesRow, IncomingVideoRow } from './devices';
 import { LocksRow, MuteAllTool } from './moderation';
+import { PollTool } from './polls';
 import {
   closePanel,
   ControlButton,
@@ -17,6 +19,7 @@ import {
   useIsPanelOpen,
   useRoomKind,
 } from './presence';
+import { SharedVideoTool } from './shared-video';
 
 export function ToolsButton(): ReactElement {
   const t = useTranslation();
@@ -40,7 +43,10 @@ export function ToolsSheet(): ReactElement {
   return (
     <Sheet isOpen={isOpen} onClose={() => closePanel('tools')} title={t(`room.tools.${kind}`)}>
       <View className="flex-row flex-wrap gap-2">
+        <BoardTool />
+        <PollTool />
         <GroupsTool />
+        <SharedVideoTool />
         {isModerator && <MuteAllTool />}
       </View>
       <RowGroup>

@@ -2,14 +2,28 @@ import { useEffect } from 'react';
 
 import { useMediaSession } from '@/lib/media';
 
+import { boardModule } from './board';
 import { breakoutModule } from './breakout';
 import { chatModule } from './chat';
 import { createMediaModule } from './connection';
 import { handsModule } from './hands';
+import { guestModule } from './people';
+import { pollsModule } from './polls';
 import { openRoomConnection, type RoomConnectionOptions, type RoomModule } from './presence';
 import { reactionsModule } from './reactions';
+import { sharedVideoModule } from './shared-video';
 
-const ROOM_MODULES: RoomModule[] = [handsModule, reactionsModule, chatModule, breakoutModule];
+const ROOM_MODULES: RoomModule[] = [
+  handsModule,
+  reactionsModule,
+  chatModule,
+  breakoutModule,
+  guestModule,
+  pollsModule,
+  // A running video takes the stage from an open board, so it is applied later.
+  boardModule,
+  sharedVideoModule,
+];
 
 /** Keeps this device in the room, with every module's store in sync, while the caller is mounted. */
 export function useRoomConnection({

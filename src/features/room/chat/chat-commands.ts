@@ -5,7 +5,13 @@ import { getErrorCode } from '@/lib/api';
 import { getServerNowMs } from '@/lib/time';
 
 import { sendRoomCommand, usePresenceStore } from '../presence';
-import { mergeMessages, type UnsentMessage, updateUnsentMessage, useChatStore } from './chat-store';
+import {
+  mergeMessages,
+  removeUnsentMessage,
+  type UnsentMessage,
+  updateUnsentMessage,
+  useChatStore,
+} from './chat-store';
 
 let isFlushing = false;
 
@@ -20,8 +26,10 @@ async function deliverMessage({ clientId, spaceId, text }: UnsentMessage): Promi
   } catch (error) {
     // After a disconnect the message stays queued: the same clientId cannot store it twice.
     if (!usePresenceStore.getState().isJoined) return;
+    // An earlier attempt was stored, and the host has deleted it since.
+    if (getErrorCode(error) === 'not_found') return removeUnsentMessage(clientId);
     updateUnsentMessage(clientId, { status: 'failed' });
-    if (getErrorCode(error) !== 'timeout') showError(error);
+    showError(error);
   }
 }
 

@@ -17,7 +17,7 @@ import {
   useRoomKind,
 } from '../presence';
 import { loadEarlierMessages, retryMessage, sendMessage } from './chat-commands';
-import { markMessagesRead, useChatStore } from './chat-store';
+import { markMessagesRead, removeUnsentMessage, useChatStore } from './chat-store';
 import { useChatItems } from './use-chat-items';
 
 async function deleteMessage(item: MessageListItem): Promise<void> {
@@ -28,10 +28,10 @@ async function deleteMessage(item: MessageListItem): Promise<void> {
     isDestructive: true,
   });
   if (!isConfirmed) return;
-  const { messages, outbox } = useChatStore.getState();
+  const { messages } = useChatStore.getState();
   const stored = messages.find(({ id, clientId }) => item.id === (item.isOwn ? clientId : id));
   if (stored) await runRoomCommand('chat:delete', { messageId: stored.id });
-  else useChatStore.setState({ outbox: outbox.filter(({ clientId }) => clientId !== item.id) });
+  else removeUnsentMessage(item.id);
 }
 
 function retryItem(item: MessageListItem): void {

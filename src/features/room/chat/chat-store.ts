@@ -76,6 +76,12 @@ export function updateUnsentMessage(clientId: string, changes: Partial<UnsentMes
   }));
 }
 
+export function removeUnsentMessage(clientId: string): void {
+  useChatStore.setState(({ outbox }) => ({
+    outbox: outbox.filter((message) => message.clientId !== clientId),
+  }));
+}
+
 export function markMessagesRead(): void {
   useChatStore.setState(({ spaceId, messages, readSequenceBySpaceId }) => ({
     readSequenceBySpaceId: {

@@ -1,2 +1,3 @@
 export { ExpectedAttendees } from './expected-attendees';
 export { PeopleList } from './people-list';
+export { guestModule } from './guest-module';

@@ -32,7 +32,7 @@ function buildSection(id: string, label: string, rows: Row[]): Row[] {
   return rows.length === 0 ? [] : [{ type: 'label', id, label }, ...rows];
 }
 
-/** Lists the host, the viewer, then the others by name. The host also sees who is not here. */
+/** Lists the host, the viewer, then the others by name. A teacher also sees who is not here. */
 function buildRows(state: PresenceState, t: Translate): Row[] {
   const getRank = ({ id }: Participant): number => [state.selfId, state.host.id].indexOf(id);
   const participants = [...state.participants].sort(
@@ -42,7 +42,7 @@ function buildRows(state: PresenceState, t: Translate): Row[] {
     .filter(isPresent)
     .map((participant): Row => ({ type: 'present', ...participant }));
   const presentSection = buildSection('present', t(`people.present.${state.kind}`), presentRows);
-  if (!selectIsHost(state)) return presentSection;
+  if (!selectIsHost(state) || state.kind !== 'lesson') return presentSection;
 
   const removedRows = participants
     .filter(({ presence }) => presence === 'removed')
