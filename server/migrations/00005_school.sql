@@ -10,14 +10,13 @@ CREATE TABLE outgoing_mail (
     attempt_count integer NOT NULL,
     retry_at      timestamptz -- null before the first attempt
 );
-CREATE INDEX outgoing_mail_order ON outgoing_mail (is_bulk, id);
+CREATE INDEX outgoing_mail_order ON outgoing_mail (is_bulk, not_after, id);
 CREATE INDEX outgoing_mail_expiry ON outgoing_mail (not_after);
 CREATE INDEX outgoing_mail_user ON outgoing_mail (user_id);
 
 CREATE TABLE password_links (
     token_hash bytea PRIMARY KEY,
     user_id    uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-    created_at timestamptz NOT NULL,
     expires_at timestamptz NOT NULL
 );
 CREATE INDEX password_links_user ON password_links (user_id);
@@ -29,5 +28,10 @@ CREATE TABLE reminders (
     school_date date NOT NULL
 );
 
+-- The locale in the last imported roster. An import changes users.locale only when this changes,
+-- so that it does not undo the language that the user chose in the app.
+ALTER TABLE users ADD COLUMN roster_locale text NOT NULL DEFAULT '';
+
 -- +goose Down
+ALTER TABLE users DROP COLUMN roster_locale;
 DROP TABLE reminders, password_links, outgoing_mail;

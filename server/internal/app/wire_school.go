@@ -1,6 +1,54 @@
 package app
 
-// schoolServices holds what other areas use of this one.
-type schoolServices struct{}
+import (
+	"context"
+	"errors"
+	"fmt"
 
-func (a *App) wireSchool() error { return nil }
+	"klasno/server/internal/account"
+	"klasno/server/internal/httpapi"
+	"klasno/server/internal/jobs"
+	"klasno/server/internal/lesson"
+	"klasno/server/internal/mail"
+	"klasno/server/internal/reminder"
+	"klasno/server/internal/roster"
+)
+
+type schoolServices struct {
+	PasswordLinks  *account.PasswordLinks
+	Administration *account.Administration
+	RosterImporter *roster.Importer
+}
+
+// wireSchool wires mail, passwords, lesson planning, the operator's services and the clean-up jobs.
+func (a *App) wireSchool() error {
+	settings, location := a.Config.School, &a.Config.SchoolTimeZone
+	schoolEmail, ok := mail.NormalizeAddress(settings.Email)
+	if !ok {
+		return fmt.Errorf("SCHOOL_EMAIL %q is not an email address", settings.Email)
+	}
+	if !settings.Locale.Valid() {
+		return fmt.Errorf("SCHOOL_LOCALE is %q; it must be uk, ru or en", settings.Locale)
+	}
+	sender, err := mail.NewSender(a.DB, a.Clock, settings.SMTPURL, settings.MailFrom)
+	if err != nil {
+		return err
+	}
+	a.workers = append(a.workers, sender.Run)
+
+	a.PasswordLinks = account.NewPasswordLinks(a.DB, a.Clock, a.Config.PublicURL)
+	a.Administration = account.NewAdministration(a.DB, a.Clock)
+	a.RosterImporter = roster.NewImporter(a.DB, a.Clock, a.PasswordLinks, settings.Locale)
+	a.handlers.SchoolHandlers = httpapi.SchoolHandlers{
+		Planner:          lesson.NewPlanner(a.Lessons, location),
+		Passwords:        account.NewPasswords(a.DB, a.Clock, a.Sessions, a.PasswordLinks),
+		DeletionRequests: account.NewDeletionRequests(a.DB, a.Clock, account.School{Email: schoolEmail, Locale: settings.Locale}),
+	}
+	a.jobs = append(a.jobs,
+		jobs.Job{Name: "send-reminders", Schedule: "* * * * *", Run: reminder.NewService(a.DB, a.Clock, location).EnqueueDue},
+		jobs.Job{Name: "sweep-tokens", Schedule: "10 * * * *", Run: func(ctx context.Context) error {
+			return errors.Join(a.Sessions.DeleteExpiredSessions(ctx), a.PasswordLinks.DeleteExpired(ctx))
+		}},
+	)
+	return nil
+}

@@ -26,13 +26,12 @@ const (
 type Sender struct {
 	db     *gorm.DB
 	clock  clockwork.Clock
-	logger *slog.Logger
 	server smtpServer
 	from   *netmail.Address
 }
 
 // NewSender validates smtpURL and from, and opens no connection.
-func NewSender(db *gorm.DB, clock clockwork.Clock, logger *slog.Logger, smtpURL, from string) (*Sender, error) {
+func NewSender(db *gorm.DB, clock clockwork.Clock, smtpURL, from string) (*Sender, error) {
 	server, err := parseSMTPURL(smtpURL)
 	if err != nil {
 		return nil, err
@@ -41,21 +40,21 @@ func NewSender(db *gorm.DB, clock clockwork.Clock, logger *slog.Logger, smtpURL,
 	if err != nil {
 		return nil, fmt.Errorf("MAIL_FROM %q is not an email address: %w", from, err)
 	}
-	return &Sender{db: db, clock: clock, logger: logger, server: server, from: fromAddress}, nil
+	return &Sender{db: db, clock: clock, server: server, from: fromAddress}, nil
 }
 
 // Run delivers messages until ctx is cancelled, and backs off while SMTP or the database is down.
-func (s *Sender) Run(ctx context.Context) {
+func (s *Sender) Run(ctx context.Context) error {
 	delay := pollInterval
 	for {
 		select {
 		case <-ctx.Done():
-			return
+			return nil
 		case <-time.After(delay):
 		}
 		if err := s.DeliverDue(ctx); err != nil && ctx.Err() == nil {
 			delay = min(2*delay, maxOutageBackoff)
-			s.logger.WarnContext(ctx, "mail delivery failed", "error", err, "retry_delay", delay)
+			slog.WarnContext(ctx, "mail delivery failed", "error", err, "retry_delay", delay)
 		} else {
 			delay = pollInterval
 		}
@@ -82,10 +81,11 @@ func (s *Sender) loadBatch(ctx context.Context) ([]outgoingMail, error) {
 		return nil, fmt.Errorf("delete expired mail: %w", expired.Error)
 	}
 	if expired.RowsAffected > 0 {
-		s.logger.WarnContext(ctx, "mail expired before delivery", "message_count", expired.RowsAffected)
+		slog.WarnContext(ctx, "mail expired before delivery", "message_count", expired.RowsAffected)
 	}
 	var rows []outgoingMail
-	err := db.Where("retry_at IS NULL OR retry_at <= ?", now).Order("is_bulk, id").Limit(sendBatchSize).Find(&rows).Error
+	err := db.Where("retry_at IS NULL OR retry_at <= ?", now).
+		Order("is_bulk, not_after, id").Limit(sendBatchSize).Find(&rows).Error
 	return rows, err
 }
 
@@ -116,7 +116,7 @@ func (s *Sender) deliverMessage(ctx context.Context, session *smtpSession, row o
 	db := s.db.WithContext(context.WithoutCancel(ctx))
 	body, err := renderMessage(s.from.String(), row)
 	if err != nil {
-		s.logger.ErrorContext(ctx, "mail dropped: it cannot be encoded", "mail_id", row.ID, "error", err)
+		slog.ErrorContext(ctx, "mail dropped: it cannot be encoded", "mail_id", row.ID, "error", err)
 		return db.Delete(&row).Error
 	}
 	refusal, err := session.sendMessage(s.from.Address, row.Recipient, body)
@@ -129,7 +129,7 @@ func (s *Sender) deliverMessage(ctx context.Context, session *smtpSession, row o
 
 	// A 5xx reply is retried too: relays also use it for an exhausted quota or a wrong setting.
 	attemptCount := row.AttemptCount + 1
-	s.logger.WarnContext(ctx, "mail refused", "mail_id", row.ID, "user_id", row.UserID,
+	slog.WarnContext(ctx, "mail refused", "mail_id", row.ID, "user_id", row.UserID,
 		"smtp_code", refusal.Code, "attempt_count", attemptCount, "max_attempt_count", maxAttemptCount)
 	if attemptCount == maxAttemptCount {
 		return db.Delete(&row).Error

@@ -45,10 +45,12 @@
   {{- end}}
   {{- with .Note}}<p class="note">{{.}}</p>{{end}}
 </main>
+{{- if not .IsLocaleFixed}}
 <nav aria-label="{{.LanguageLabel}}">
   {{- range .Languages}}
   <a href="{{.URL}}" lang="{{.Locale}}"{{if eq .Locale $.Locale}} aria-current="true"{{end}}>{{.Name}}</a>
   {{- end}}
 </nav>
+{{- end}}
 </body>
 </html>

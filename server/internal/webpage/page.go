@@ -39,7 +39,9 @@ const (
 // Page is the content of one page. Every string is plain text; the layout escapes it.
 type Page struct {
 	Locale api.Locale
-	Icon   Icon
+	// IsLocaleFixed hides the language switcher.
+	IsLocaleFixed bool
+	Icon          Icon
 	// AvatarName, when set, shows that name's initials instead of Icon.
 	AvatarName string
 	Heading    string
@@ -109,7 +111,7 @@ func SelectLocale(request *http.Request, defaultLocale api.Locale) api.Locale {
 	return i18n.MatchLocale(request.Header.Get("Accept-Language"))
 }
 
-// Render writes page as the response. Page URLs hold tokens, so it forbids caching and referrers.
+// Render writes page as the response. Page URLs hold tokens, so it forbids caching and outside referrers.
 func Render(writer http.ResponseWriter, request *http.Request, statusCode int, page Page) error {
 	var body bytes.Buffer
 	err := layout.Execute(&body, layoutData{
@@ -125,7 +127,7 @@ func Render(writer http.ResponseWriter, request *http.Request, statusCode int, p
 	header.Set("Content-Type", "text/html; charset=utf-8")
 	header.Set("Content-Security-Policy", contentSecurityPolicy)
 	header.Set("Cache-Control", "no-store")
-	header.Set("Referrer-Policy", "no-referrer")
+	header.Set("Referrer-Policy", "same-origin")
 	header.Set("X-Content-Type-Options", "nosniff")
 	writer.WriteHeader(statusCode)
 	_, err = body.WriteTo(writer)

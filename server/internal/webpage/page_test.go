@@ -39,11 +39,11 @@ func TestLanguageSwitcherKeepsTheQuery(t *testing.T) {
 	assert.Contains(t, renderPage(t, webpage.Page{}).Body.String(), `href="?lang=ru&amp;token=abc"`)
 }
 
-func TestRenderForbidsCachingAndReferrers(t *testing.T) {
+func TestRenderForbidsCachingAndOutsideReferrers(t *testing.T) {
 	header := renderPage(t, webpage.Page{}).Header()
 
 	assert.Equal(t, "no-store", header.Get("Cache-Control"))
-	assert.Equal(t, "no-referrer", header.Get("Referrer-Policy"))
+	assert.Equal(t, "same-origin", header.Get("Referrer-Policy"))
 }
 
 func TestSelectLocalePrefersTheSwitcherThenTheDefaultThenTheBrowser(t *testing.T) {
