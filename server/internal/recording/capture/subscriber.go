@@ -2,6 +2,7 @@ package capture
 
 import (
 	"context"
+	"crypto/rand"
 	"errors"
 	"fmt"
 	"log/slog"
@@ -10,16 +11,24 @@ import (
 	"sync/atomic"
 	"time"
 
+	"github.com/livekit/protocol/auth"
 	"github.com/livekit/protocol/livekit"
 	"github.com/livekit/protocol/logger"
 	lksdk "github.com/livekit/server-sdk-go/v2"
 	"github.com/pion/rtcp"
 	"github.com/pion/webrtc/v4"
 
+	"klasno/server/internal/config"
 	"klasno/server/internal/recording/segment"
 )
 
-const connectTimeout = 10 * time.Second
+const (
+	connectTimeout = 10 * time.Second
+	tokenTTL       = 2 * time.Minute
+)
+
+// The SDK's default logger prints every ICE state change to standard error.
+func init() { lksdk.SetLogger(logger.GetDiscardLogger()) }
 
 // Destination says what a Subscriber records and where.
 type Destination struct {
@@ -38,9 +47,17 @@ type Subscriber struct {
 	disconnected chan struct{}
 }
 
-// Connect joins the room that token names.
-func Connect(ctx context.Context, url, token string, log *slog.Logger) (*Subscriber, error) {
-	subscriber := &Subscriber{logger: log, disconnected: make(chan struct{})}
+// Connect joins the existing room roomName as a hidden participant that cannot publish.
+func Connect(ctx context.Context, settings config.Media, roomName string) (*Subscriber, error) {
+	grant := &auth.VideoGrant{RoomJoin: true, Room: roomName}
+	grant.UpdateFromPermission(&livekit.ParticipantPermission{CanSubscribe: true, Hidden: true})
+	grant.Recorder = true
+	token, err := auth.NewAccessToken(settings.APIKey, settings.APISecret).
+		SetIdentity("recorder-" + rand.Text()).SetVideoGrant(grant).SetValidFor(tokenTTL).ToJWT()
+	if err != nil {
+		return nil, fmt.Errorf("sign recorder token: %w", err)
+	}
+	subscriber := &Subscriber{logger: slog.With("roomId", roomName), disconnected: make(chan struct{})}
 	subscriber.room = lksdk.NewRoom(&lksdk.RoomCallback{
 		OnDisconnected: sync.OnceFunc(func() { close(subscriber.disconnected) }),
 		OnReconnected:  subscriber.subscribeToAll,
@@ -49,15 +66,14 @@ func Connect(ctx context.Context, url, token string, log *slog.Logger) (*Subscri
 			OnTrackSubscribed: subscriber.openTrack,
 		},
 	})
-	err := subscriber.room.JoinWithContextAndToken(ctx, url, token,
+	err = subscriber.room.JoinWithContextAndToken(ctx, settings.APIURL, token,
 		lksdk.WithAutoSubscribe(false),
 		lksdk.WithDisableRegionDiscovery(),
 		lksdk.WithConnectTimeout(connectTimeout),
-		lksdk.WithLogger(logger.GetDiscardLogger()),
 	)
 	if err != nil {
 		subscriber.room.Disconnect()
-		return nil, fmt.Errorf("connect recorder to %s: %w", url, err)
+		return nil, fmt.Errorf("connect recorder to room %s: %w", roomName, err)
 	}
 	return subscriber, nil
 }

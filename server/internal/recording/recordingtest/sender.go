@@ -20,9 +20,11 @@ import (
 
 const (
 	senderReportInterval = time.Second
-	maxJitter            = 50 * time.Millisecond
-	retransmissionDelay  = 350 * time.Millisecond
-	maxPacketSize        = 1100
+	// firstReportLead puts each report after that second's pulse, so the first pulse precedes all.
+	firstReportLead     = 200 * time.Millisecond
+	maxJitter           = 50 * time.Millisecond
+	retransmissionDelay = 350 * time.Millisecond
+	maxPacketSize       = 1100
 )
 
 // Span is a period in which a sender loops Frames.
@@ -37,8 +39,10 @@ type Sender struct {
 	SourceID string
 	Kind     segment.Kind
 	Spans    []Span
-	Delay    time.Duration
-	LossRate float64
+	// VideoFrameRate defaults to that of EncodeFlashClip.
+	VideoFrameRate int
+	Delay          time.Duration
+	LossRate       float64
 	// Retransmits sends each lost packet once more, with the same LossRate.
 	Retransmits bool
 	// PausesClock stops the RTP clock between spans.
@@ -61,10 +65,11 @@ func CaptureSenders(t testing.TB, directory string, duration time.Duration, send
 	t.Helper()
 	target, err := capture.Create(directory)
 	require.NoError(t, err)
+	origin := time.Date(2027, time.January, 11, 9, 0, 0, 0, time.UTC)
 	for index, sender := range senders {
 		track, err := target.OpenTrack(sender.SourceID, sender.Kind)
 		require.NoError(t, err)
-		for _, item := range sender.listDeliveries(rand.New(rand.NewPCG(1, uint64(index)))) {
+		for _, item := range sender.listDeliveries(origin, rand.New(rand.NewPCG(1, uint64(index)))) {
 			if item.report != nil {
 				track.WriteSenderReport(item.report, item.arrival)
 			} else {
@@ -75,12 +80,12 @@ func CaptureSenders(t testing.TB, directory string, duration time.Duration, send
 	require.NoError(t, target.Close(duration))
 }
 
-func (s Sender) listDeliveries(random *rand.Rand) []delivery {
-	frameDuration, payloader := AudioFrameDuration, rtp.Payloader(&codecs.OpusPayloader{})
+func (s Sender) listDeliveries(origin time.Time, random *rand.Rand) []delivery {
+	frameDuration, payloader := audioFrameDuration, rtp.Payloader(&codecs.OpusPayloader{})
 	if s.Kind == segment.KindVideo {
-		frameDuration, payloader = VideoFrameDuration, &codecs.VP8Payloader{}
+		frameDuration, payloader = time.Second/time.Duration(cmp.Or(s.VideoFrameRate, flashFrameRate)), &codecs.VP8Payloader{}
 	}
-	wallClockOrigin := time.Date(2027, time.January, 11, 9, 0, 0, 0, time.UTC).Add(s.WallClockError)
+	wallClockOrigin := origin.Add(s.WallClockError)
 	sequenceNumber := uint16(math.MaxUint16 - 30)
 	var deliveries []delivery
 	var pausedDuration time.Duration
@@ -91,14 +96,14 @@ func (s Sender) listDeliveries(random *rand.Rand) []delivery {
 		for sentAt := span.From; sentAt < span.To; sentAt += frameDuration {
 			rtpSeconds := (sentAt-pausedDuration).Seconds()*(1+s.ClockDrift) - 1
 			timestamp := uint32(int64(math.Round(rtpSeconds * float64(s.Kind.ClockRate()))))
-			if !s.OmitsReports && sentAt%senderReportInterval == PulseOffset*2 {
+			if !s.OmitsReports && (sentAt+firstReportLead)%senderReportInterval < frameDuration {
 				ntpTime := uint64(mediatransportutil.ToNtpTime(wallClockOrigin.Add(sentAt)))
 				deliveries = append(deliveries, delivery{arrival: sentAt + s.Delay, report: &rtcp.SenderReport{NTPTime: ntpTime, RTPTime: timestamp}})
 			}
 			payloads := payloader.Payload(maxPacketSize, span.Frames[int(sentAt/frameDuration)%len(span.Frames)])
 			for index, payload := range payloads {
 				sequenceNumber++
-				header := rtp.Header{SequenceNumber: sequenceNumber, Timestamp: timestamp, Marker: index == len(payloads)-1}
+				header := rtp.Header{Version: 2, SequenceNumber: sequenceNumber, Timestamp: timestamp, Marker: index == len(payloads)-1}
 				if delay, isDelivered := s.drawDelay(random); isDelivered {
 					deliveries = append(deliveries, delivery{arrival: sentAt + delay, packet: &rtp.Packet{Header: header, Payload: payload}})
 				}

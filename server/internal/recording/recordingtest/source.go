@@ -19,11 +19,10 @@ import (
 	"klasno/server/internal/recording/segment"
 )
 
-// Every clip is one second long and can be looped. Its flash or beep starts at PulseOffset.
+// The flash and beep clips last one second and can be looped. Both pulses start at 400 ms.
 const (
-	PulseOffset        = 400 * time.Millisecond
-	VideoFrameDuration = 40 * time.Millisecond
-	AudioFrameDuration = 20 * time.Millisecond
+	flashFrameRate     = 25
+	audioFrameDuration = 20 * time.Millisecond
 )
 
 // RunFFmpeg runs ffmpeg with the space-separated arguments, then the extra ones, and returns its output.
@@ -42,20 +41,20 @@ func RunFFmpeg(t testing.TB, arguments string, extraArguments ...string) []byte 
 // so packet loss removes a whole flash rather than delaying it.
 func EncodeFlashClip(t testing.TB, size segment.Size) [][]byte {
 	t.Helper()
-	source := fmt.Sprintf("color=black:s=%dx%d:r=25:d=1,drawbox=c=white:t=fill:enable='between(n,10,14)'", size.Width, size.Height)
+	source := fmt.Sprintf("color=black:s=%dx%d:r=%d:d=1,drawbox=c=white:t=fill:enable='between(n,10,14)'", size.Width, size.Height, flashFrameRate)
 	return EncodeVideo(t, source, "-g 5 -keyint_min 5")
 }
 
 // EncodeBeepClip returns silent Opus packets with a beep of 200 ms.
 func EncodeBeepClip(t testing.TB) [][]byte {
 	t.Helper()
-	return EncodeAudio(t, "aevalsrc='0.5*sin(2*PI*1000*t)*between(t,0.4,0.6)':s=48000:d=1")[:time.Second/AudioFrameDuration]
+	return EncodeAudio(t, "aevalsrc='0.5*sin(2*PI*1000*t)*between(t,0.4,0.6)':s=48000:d=1")[:time.Second/audioFrameDuration]
 }
 
 // EncodeVideo returns the VP8 frames of a lavfi source.
 func EncodeVideo(t testing.TB, source, options string) [][]byte {
 	t.Helper()
-	output := RunFFmpeg(t, "-f lavfi -i "+source+" -c:v libvpx -deadline realtime -cpu-used 8 "+options+" -f ivf -")
+	output := RunFFmpeg(t, "-f lavfi -i "+source+" -c:v libvpx -deadline realtime -cpu-used -8 "+options+" -f ivf -")
 	reader, _, err := ivfreader.NewWith(bytes.NewReader(output))
 	require.NoError(t, err)
 	return readFrames(t, func() ([]byte, error) {

@@ -10,8 +10,6 @@ import (
 	"strconv"
 	"strings"
 	"time"
-
-	"klasno/server/internal/recording/segment"
 )
 
 const (
@@ -27,7 +25,7 @@ func formatSeconds(duration time.Duration) string {
 }
 
 // buildEncodeArguments uses one thread for each stage, so a render occupies one core.
-func buildEncodeArguments(streams streamFiles, size segment.Size, duration time.Duration, outputPath string) []string {
+func buildEncodeArguments(streams streamFiles, video Video, outputPath string) []string {
 	// Rebuilding the filters at a resolution change would reset the fps filter's clock.
 	arguments := []string{"-threads", "1", "-reinit_filter", "0", "-f", "ivf", "-i", streams.videoPath}
 	var audioFilter, mixerInputs strings.Builder
@@ -40,14 +38,16 @@ func buildEncodeArguments(streams streamFiles, size segment.Size, duration time.
 	fmt.Fprintf(&audioFilter, "%samix=inputs=%d:normalize=0,alimiter=level=disabled,apad[mix]", &mixerInputs, len(streams.audioPaths))
 	videoFilter := fmt.Sprintf("fps=%d,"+
 		"scale=%[2]d:%[3]d:force_original_aspect_ratio=decrease:force_divisible_by=2:flags=bilinear:eval=frame,"+
-		"pad=%[2]d:%[3]d:-1:-1:color=%[4]s:eval=frame,setsar=1", frameRate, size.Width, size.Height, backgroundColor)
+		"pad=%[2]d:%[3]d:-1:-1:color=%[4]s:eval=frame,setsar=1", frameRate, video.Size.Width, video.Size.Height, backgroundColor)
 	return append(arguments,
 		"-filter_threads", "1", "-filter_complex_threads", "1",
 		"-filter_complex", audioFilter.String(), "-vf", videoFilter, "-map", "0:v", "-map", "[mix]",
-		"-c:v", "libx264", "-threads", "1", "-preset", "veryfast", "-crf", "27", "-maxrate", "900k", "-bufsize", "1800k",
+		// superfast takes half the CPU of veryfast. mbtree, which it turns off, shrinks a still background.
+		"-c:v", "libx264", "-threads", "1", "-preset", "superfast", "-bf", "0", "-x264-params", "mbtree=1:rc-lookahead=10",
+		"-crf", "27", "-maxrate", "700k", "-bufsize", "1400k",
 		"-profile:v", "main", "-pix_fmt", "yuv420p", "-g", strconv.Itoa(4*frameRate),
 		"-c:a", "aac", "-aac_coder", "fast", "-b:a", "64k", "-ac", "1",
-		"-t", formatSeconds(duration), "-movflags", "+faststart", outputPath,
+		"-t", formatSeconds(video.Duration), "-movflags", "+faststart", outputPath,
 	)
 }
 

@@ -38,12 +38,18 @@ func (r Renderer) CheckPrograms() error {
 	return errors.Join(ffmpegErr, ffprobeErr)
 }
 
-// Render writes a verified video and its thumbnail to outputDirectory and returns the duration.
+// Video describes a rendered file.
+type Video struct {
+	Duration time.Duration
+	Size     segment.Size
+}
+
+// Render writes a verified video and its thumbnail to outputDirectory.
 // It changes no segment, so it can be repeated after an interruption.
-func (r Renderer) Render(ctx context.Context, segmentDirectory, outputDirectory string) (time.Duration, error) {
+func (r Renderer) Render(ctx context.Context, segmentDirectory, outputDirectory string) (Video, error) {
 	indexes, err := segment.ReadIndexes(segmentDirectory)
 	if err != nil {
-		return 0, err
+		return Video{}, err
 	}
 	duration := minDuration
 	for _, index := range indexes {
@@ -52,27 +58,28 @@ func (r Renderer) Render(ctx context.Context, segmentDirectory, outputDirectory 
 
 	workDirectory, err := createWorkDirectory(filepath.Join(segmentDirectory, "work"))
 	if err != nil {
-		return 0, fmt.Errorf("create work directory: %w", err)
+		return Video{}, fmt.Errorf("create work directory: %w", err)
 	}
 	defer func() { _ = os.RemoveAll(filepath.Dir(workDirectory)) }()
 
 	streams, summary, err := writeStreams(workDirectory, buildTimeline(indexes), duration)
 	if err != nil {
-		return 0, fmt.Errorf("write streams: %w", err)
+		return Video{}, fmt.Errorf("write streams: %w", err)
 	}
+	video := Video{Duration: duration, Size: summary.getOutputSize()}
 	videoPath := filepath.Join(workDirectory, VideoFileName)
-	if err := r.runFFmpeg(ctx, buildEncodeArguments(streams, summary.getOutputSize(), duration, videoPath)); err != nil {
-		return 0, err
+	if err := r.runFFmpeg(ctx, buildEncodeArguments(streams, video, videoPath)); err != nil {
+		return Video{}, err
 	}
 	if err := r.verifyVideo(ctx, videoPath, duration); err != nil {
-		return 0, err
+		return Video{}, err
 	}
 	thumbnailPosition := max(min(summary.thumbnailPosition, duration-maxDurationError), 0)
 	thumbnailPath := filepath.Join(workDirectory, ThumbnailFileName)
 	if err := r.runFFmpeg(ctx, buildThumbnailArguments(videoPath, thumbnailPosition, thumbnailPath)); err != nil {
-		return 0, err
+		return Video{}, err
 	}
-	return duration, errors.Join(moveFile(thumbnailPath, outputDirectory), moveFile(videoPath, outputDirectory))
+	return video, errors.Join(moveFile(thumbnailPath, outputDirectory), moveFile(videoPath, outputDirectory))
 }
 
 // createWorkDirectory empties parent and returns a new absolute path in it. The name is unique

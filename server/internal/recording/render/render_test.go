@@ -56,10 +56,10 @@ func TestRendersLessonWithoutAnyMediaForItsWholeDuration(t *testing.T) {
 	directory := t.TempDir()
 	recordingtest.CaptureSenders(t, directory, captureDuration)
 
-	duration, err := renderer.Render(t.Context(), directory, directory)
+	video, err := renderer.Render(t.Context(), directory, directory)
 
 	require.NoError(t, err)
-	assert.Equal(t, captureDuration, duration)
+	assert.Equal(t, captureDuration, video.Duration)
 }
 
 func TestShowsPlaceholderWhileCameraIsOff(t *testing.T) {

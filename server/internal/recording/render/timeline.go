@@ -70,6 +70,10 @@ func buildTimeline(indexes []segment.Index) map[segment.Kind][]clip {
 	for segmentIndex, index := range indexes {
 		frames := make([]timedFrame, 0, len(index.Frames))
 		for _, frameRange := range rangesBySegment[segmentIndex] {
+			if len(frameRange.reports) == 0 {
+				// Most discontinuities are network stalls, across which a report stays valid.
+				frameRange.reports = index.Reports
+			}
 			frames = frameRange.appendTimedFrames(frames, senderOffsets[index.SourceNumber])
 		}
 		if len(frames) > 0 {

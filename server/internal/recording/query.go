@@ -1,0 +1,204 @@
+package recording
+
+import (
+	"context"
+	"fmt"
+	"strconv"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+
+	"klasno/server/internal/api"
+	"klasno/server/internal/apperror"
+	"klasno/server/internal/auth"
+	"klasno/server/internal/event"
+	"klasno/server/internal/recording/render"
+)
+
+const pageSize = 20
+
+const selectDetails = `
+	SELECT recordings.*, lessons.title, lessons.teacher_id, teachers.display_name AS teacher_name,
+		classes.name AS class_name, coalesce(position_sec, 0) AS position_sec
+	FROM recordings
+	JOIN lessons ON lessons.id = lesson_id
+	JOIN users AS teachers ON teachers.id = teacher_id
+	JOIN classes ON classes.id = class_id
+	LEFT JOIN recording_progress ON recording_id = recordings.id AND user_id = @userID
+	WHERE `
+
+// isViewable and selectViewerIDs state one rule in its two directions: a recording is for the
+// lesson's teacher, its enrolled students, the class's current students, and their mentors.
+const isViewable = `recordings.lesson_id IN (
+	WITH students AS (SELECT id FROM users WHERE id = @userID OR mentor_id = @userID)
+	SELECT id FROM lessons WHERE teacher_id = @userID
+	UNION SELECT lesson_id FROM enrollments WHERE user_id IN (SELECT id FROM students)
+	UNION SELECT id FROM lessons WHERE class_id IN (
+		SELECT class_id FROM class_members WHERE user_id IN (SELECT id FROM students)))`
+
+const selectViewerIDs = `
+	WITH students AS (SELECT id, mentor_id FROM users WHERE id IN (
+		SELECT user_id FROM enrollments WHERE lesson_id = @lessonID
+		UNION SELECT user_id FROM class_members JOIN lessons USING (class_id) WHERE lessons.id = @lessonID))
+	SELECT teacher_id FROM lessons WHERE id = @lessonID
+	UNION SELECT id FROM students
+	UNION SELECT mentor_id FROM students WHERE mentor_id IS NOT NULL`
+
+const isShareable = `recordings.status = 'ready'
+	AND lessons.class_id = (SELECT class_id FROM lessons WHERE id = @sharingLessonID)`
+
+const isSharingTeacher = "EXISTS (SELECT FROM lessons WHERE id = @sharingLessonID AND teacher_id = @userID)"
+
+type detailsRow struct {
+	Recording
+	Title       string
+	TeacherID   uuid.UUID
+	TeacherName string
+	ClassName   string
+	PositionSec int
+}
+
+// ListRecordings returns one page of the recordings that principal may view, newest first.
+func (l *Library) ListRecordings(ctx context.Context, principal auth.Principal, params api.ListRecordingsParams) (api.RecordingList, error) {
+	arguments := map[string]any{"userID": principal.ID, "lessonID": params.LessonID, "sharingLessonID": params.ShareableInLessonID}
+	condition := isViewable
+	if params.ShareableInLessonID != nil {
+		condition = isShareable + " AND " + isSharingTeacher
+	}
+	if params.LessonID != nil {
+		condition += " AND lessons.id = @lessonID"
+	}
+	if params.Cursor != nil {
+		createdAt, id, err := parseCursor(*params.Cursor)
+		if err != nil {
+			return api.RecordingList{}, err
+		}
+		condition += " AND (recordings.created_at, recordings.id) < (@cursorTime, @cursorID)"
+		arguments["cursorTime"], arguments["cursorID"] = createdAt, id
+	}
+	order := fmt.Sprintf(" ORDER BY recordings.created_at DESC, recordings.id DESC LIMIT %d", pageSize+1)
+	rows, err := l.listDetails(ctx, condition+order, arguments)
+	if err != nil {
+		return api.RecordingList{}, err
+	}
+	page := api.RecordingList{Recordings: []api.Recording{}}
+	if len(rows) > pageSize {
+		rows = rows[:pageSize]
+		page.NextCursor = new(formatCursor(rows[pageSize-1].Recording))
+	}
+	for _, row := range rows {
+		page.Recordings = append(page.Recordings, l.convertToAPI(row))
+	}
+	return page, nil
+}
+
+// GetRecording returns a recording and, when it is ready, its playback URL.
+func (l *Library) GetRecording(ctx context.Context, principal auth.Principal, id uuid.UUID) (api.RecordingDetail, error) {
+	row, err := l.getViewable(ctx, principal, id)
+	if err != nil {
+		return api.RecordingDetail{}, err
+	}
+	detail := api.RecordingDetail{Recording: l.convertToAPI(row), AspectRatio: row.AspectRatio}
+	if row.Status == api.RecordingStatusReady {
+		detail.PlaybackURL = new(l.signURL(row.PlaybackID, render.VideoFileName))
+	}
+	return detail, nil
+}
+
+// SaveProgress stores where principal stopped watching, at most at the end of the recording.
+func (l *Library) SaveProgress(ctx context.Context, principal auth.Principal, id uuid.UUID, positionSec int) error {
+	row, err := l.getViewable(ctx, principal, id)
+	if err != nil {
+		return err
+	}
+	return l.db.WithContext(ctx).Exec(`
+		INSERT INTO recording_progress (recording_id, user_id, position_sec) VALUES (?, ?, ?)
+		ON CONFLICT (recording_id, user_id) DO UPDATE SET position_sec = excluded.position_sec`,
+		id, principal.ID, min(positionSec, row.getDurationSec())).Error
+}
+
+// Shareable is a recording as a lesson's shared video.
+type Shareable struct {
+	Title       string
+	DurationSec int
+	// PlaybackURL is the same throughout a clock hour. It expires, so do not store it.
+	PlaybackURL string
+}
+
+// GetShareable returns a ready recording of the class of lesson lessonID, or not_found.
+func (l *Library) GetShareable(ctx context.Context, lessonID, recordingID uuid.UUID) (Shareable, error) {
+	row, err := l.getDetails(ctx, recordingID, isShareable, map[string]any{"userID": uuid.Nil, "sharingLessonID": lessonID})
+	if err != nil {
+		return Shareable{}, err
+	}
+	return Shareable{Title: row.Title, DurationSec: row.getDurationSec(), PlaybackURL: l.signURL(row.PlaybackID, render.VideoFileName)}, nil
+}
+
+// publishChange tells everyone who may view the lesson's recordings to read them again.
+func (l *Library) publishChange(ctx context.Context, events event.Publisher, lessonID uuid.UUID) error {
+	var viewerIDs []uuid.UUID
+	if err := l.db.WithContext(ctx).Raw(selectViewerIDs, map[string]any{"lessonID": lessonID}).Scan(&viewerIDs).Error; err != nil {
+		return fmt.Errorf("list viewers of lesson %s: %w", lessonID, err)
+	}
+	events.Publish("recordings:changed", api.Empty{}, event.UserChannels(viewerIDs)...)
+	return nil
+}
+
+// getViewable returns not_found to anyone who may not view the recording, whether or not it exists.
+func (l *Library) getViewable(ctx context.Context, principal auth.Principal, id uuid.UUID) (detailsRow, error) {
+	return l.getDetails(ctx, id, isViewable, map[string]any{"userID": principal.ID})
+}
+
+func (l *Library) getDetails(ctx context.Context, id uuid.UUID, condition string, arguments map[string]any) (detailsRow, error) {
+	arguments["id"] = id
+	rows, err := l.listDetails(ctx, "recordings.id = @id AND "+condition, arguments)
+	if err != nil {
+		return detailsRow{}, err
+	}
+	if len(rows) == 0 {
+		return detailsRow{}, apperror.NotFound("recording %s does not exist or is not available to the caller", id)
+	}
+	return rows[0], nil
+}
+
+func (l *Library) listDetails(ctx context.Context, condition string, arguments map[string]any) ([]detailsRow, error) {
+	var rows []detailsRow
+	if err := l.db.WithContext(ctx).Raw(selectDetails+condition, arguments).Scan(&rows).Error; err != nil {
+		return nil, fmt.Errorf("read recordings: %w", err)
+	}
+	return rows, nil
+}
+
+func (l *Library) convertToAPI(row detailsRow) api.Recording {
+	recording := api.Recording{
+		ID:          row.ID,
+		LessonID:    row.LessonID,
+		Title:       row.Title,
+		ClassName:   row.ClassName,
+		Teacher:     api.Person{ID: row.TeacherID, DisplayName: row.TeacherName},
+		Status:      row.Status,
+		CreatedAt:   row.CreatedAt,
+		DurationSec: row.getDurationSec(),
+		PositionSec: row.PositionSec,
+	}
+	if row.Status == api.RecordingStatusReady {
+		recording.ThumbnailURL = new(l.signURL(row.PlaybackID, render.ThumbnailFileName))
+	}
+	return recording
+}
+
+func formatCursor(last Recording) string {
+	return fmt.Sprintf("%d_%s", last.CreatedAt.UnixMicro(), last.ID)
+}
+
+func parseCursor(cursor string) (time.Time, uuid.UUID, error) {
+	timeText, idText, _ := strings.Cut(cursor, "_")
+	// 56 bits keep the time within the range of a PostgreSQL timestamp.
+	microseconds, timeErr := strconv.ParseUint(timeText, 10, 56)
+	id, idErr := uuid.Parse(idText)
+	if timeErr != nil || idErr != nil {
+		return time.Time{}, uuid.Nil, apperror.Invalid(api.ErrorCodeInvalidRequest, "cursor must be the nextCursor of an earlier page")
+	}
+	return time.UnixMicro(int64(microseconds)), id, nil
+}
