@@ -282,6 +282,122 @@ paths:
           $ref: "#/components/responses/LessonResponse"
         default:
           $ref: "#/components/responses/Failure"
+  /recordings:
+    get:
+      operationId: listRecordings
+      summary: Lists the recordings that the caller may view, newest first, 20 a page.
+      parameters:
+        - name: cursor
+          in: query
+          schema:
+            type: string
+            maxLength: 100
+        - name: lessonId
+          in: query
+          description: Only the recordings of this lesson.
+          schema:
+            $ref: "#/components/schemas/UUID"
+        - name: shareableInLessonId
+          in: query
+          description: The ready recordings of this lesson's class instead. Its teacher
+            only.
+          schema:
+            $ref: "#/components/schemas/UUID"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RecordingList"
+        default:
+          $ref: "#/components/responses/Failure"
+  /recordings/{id}:
+    get:
+      operationId: getRecording
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The recording, with a playback URL when it is ready.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RecordingDetail"
+        default:
+          $ref: "#/components/responses/Failure"
+  /recordings/{id}/board:
+    get:
+      operationId: getRecordingBoard
+      summary: Lists the main board's strokes with the period in which each is visible.
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: Strokes in draw order. Empty until the recording is ready.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RecordingBoard"
+        default:
+          $ref: "#/components/responses/Failure"
+  /recordings/{id}/progress:
+    put:
+      operationId: saveRecordingProgress
+      summary: Stores where the caller stopped watching.
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RecordingProgress"
+      responses:
+        "204":
+          description: The position is stored.
+        default:
+          $ref: "#/components/responses/Failure"
+  /playback/{playbackId}/{file}:
+    get:
+      operationId: getPlaybackFile
+      tags:
+        - raw
+      summary: Serves a recording's video or thumbnail to the holder of a signed URL,
+        with ranges.
+      security: []
+      parameters:
+        - name: playbackId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/UUID"
+        - name: file
+          in: path
+          required: true
+          schema:
+            type: string
+            enum:
+              - video.mp4
+              - thumbnail.jpg
+        - name: expires
+          in: query
+          required: true
+          schema:
+            type: integer
+            format: int64
+        - name: signature
+          in: query
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          description: The file.
+        "206":
+          description: The requested range.
+        default:
+          $ref: "#/components/responses/Failure"
   /rooms/{id}/media-access:
     post:
       operationId: createMediaAccess
@@ -619,7 +735,7 @@ components:
         time:sync:
           $ref: "#/components/schemas/Empty"
         recording:state:
-          $ref: "#/components/schemas/RecordingState"
+          $ref: "#/components/schemas/RecordingCommand"
         board:stroke:
           $ref: "#/components/schemas/BoardStrokeCommand"
         board:draft:
@@ -713,7 +829,7 @@ components:
         schedule:changed:
           $ref: "#/components/schemas/Empty"
         recording:state:
-          $ref: "#/components/schemas/RecordingState"
+          $ref: "#/components/schemas/RecordingEvent"
         recordings:changed:
           $ref: "#/components/schemas/Empty"
         board:stroke:
@@ -1125,6 +1241,34 @@ components:
         playbackUrl:
           type: string
           description: Signed and valid for at least 6 hours.
+        aspectRatio:
+          type: number
+          format: double
+          description: The video's width over height.
+    ReplayedStroke:
+      type: object
+      required:
+        - stroke
+        - addedAtSec
+      properties:
+        stroke:
+          $ref: "#/components/schemas/BoardStroke"
+        addedAtSec:
+          type: number
+          format: double
+          description: 0 if it was already on the board.
+        deletedAtSec:
+          type: number
+          format: double
+    RecordingBoard:
+      type: object
+      required:
+        - strokes
+      properties:
+        strokes:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReplayedStroke"
     RecordingProgress:
       type: object
       required:
@@ -1134,8 +1278,7 @@ components:
           type: integer
           minimum: 0
           maximum: 1000000
-    RecordingState:
-      description: The host sets it; everyone in the room, in any space, receives it.
+    RecordingCommand:
       type: object
       required:
         - roomId
@@ -1145,6 +1288,19 @@ components:
           $ref: "#/components/schemas/UUID"
         isRecording:
           type: boolean
+    RecordingEvent:
+      description: Sent to everyone in the room, in any space.
+      type: object
+      required:
+        - roomId
+        - isRecording
+      properties:
+        roomId:
+          $ref: "#/components/schemas/UUID"
+        isRecording:
+          type: boolean
+        stopReason:
+          $ref: "#/components/schemas/ErrorCode"
     RoomSnapshot:
       properties:
         isRecording:

@@ -1,1 +1,1 @@
-export { SkeletonList as default } from '@/components/skeleton';
+export { RecordingsScreen as default } from '@/features/recordings';

@@ -1,0 +1,3 @@
+export { RecordingIndicator } from './recording-indicator';
+export { recordingModule } from './recording-store';
+export { RecordingTool } from './recording-tool';
