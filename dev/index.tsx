@@ -1,4 +1,5 @@
 import './preview/polyfill-text-input-state';
+import './preview/preview.css';
 
 import { registerRootComponent } from 'expo';
 import { lazy, Suspense } from 'react';

@@ -29,6 +29,7 @@ type participantSettings struct {
 	Email, Password string
 	Portrait        int
 	IsSpeaking      bool
+	WatchedIDs      []string
 }
 
 func main() {
@@ -37,7 +38,7 @@ func main() {
 	var lessonID uuid.UUID
 	flag.TextVar(&lessonID, "lesson", uuid.Nil, "ID of the only lesson to join")
 	var participants []participantSettings
-	flag.Func("participants", "with -lesson: JSON array of {email, password, portrait, isSpeaking}", func(value string) error {
+	flag.Func("participants", "with -lesson: JSON array of {email, password, portrait, isSpeaking, watchedIds}", func(value string) error {
 		return json.Unmarshal([]byte(value), &participants)
 	})
 	flag.Parse()
@@ -75,6 +76,7 @@ func publishInLesson(ctx context.Context, apiURL string, clips *clipLibrary, les
 		user := user{api: client.NewAPI(apiURL, settings.Email, settings.Password), name: settings.Email, portrait: settings.Portrait}
 		attendee := newAttendee(user, lessonID, clips, passiveBehavior{})
 		attendee.media.isAlwaysSpeaking = settings.IsSpeaking
+		attendee.media.watchedIDs = settings.WatchedIDs
 		starting.Go(func() { <-attendee.media.published })
 		running.Go(func() { attendee.attend(ctx) })
 	}

@@ -3,21 +3,28 @@ package main
 import (
 	"context"
 	"fmt"
+	"log"
+	"slices"
 	"sync"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/livekit/protocol/livekit"
 	lksdk "github.com/livekit/server-sdk-go/v2"
+	"github.com/pion/webrtc/v4"
 
 	"klasno/server/internal/api"
 )
 
-// mediaPublisher is one participant's connection to the media server. It subscribes to nothing.
+const maxPacketSize = 1500
+
+// mediaPublisher is one participant's connection to the media server.
 type mediaPublisher struct {
 	clips            *clipLibrary
 	portrait         int
 	isAlwaysSpeaking bool
+	// watchedIDs are the participants whose tracks it receives: the first at 360p, the others at 180p.
+	watchedIDs []string
 	// published is closed after the first successful connect.
 	published     chan struct{}
 	markPublished func()
@@ -40,7 +47,11 @@ func newMediaPublisher(clips *clipLibrary, portrait int) *mediaPublisher {
 // connect leaves the current space, joins the one in access and publishes the camera.
 func (p *mediaPublisher) connect(access api.MediaAccess) error {
 	p.disconnect()
-	room, err := lksdk.ConnectToRoomWithToken(access.URL, access.Token, &lksdk.RoomCallback{}, lksdk.WithAutoSubscribe(false))
+	callback := &lksdk.RoomCallback{ParticipantCallback: lksdk.ParticipantCallback{
+		OnTrackPublished:  p.subscribeIfWatched,
+		OnTrackSubscribed: p.receiveTrack,
+	}}
+	room, err := lksdk.ConnectToRoomWithToken(access.URL, access.Token, callback, lksdk.WithAutoSubscribe(false))
 	if err != nil {
 		return fmt.Errorf("connect to the media server: %w", err)
 	}
@@ -82,6 +93,34 @@ func (p *mediaPublisher) speak(ctx context.Context, duration time.Duration) erro
 	}
 	sleep(ctx, duration)
 	return room.LocalParticipant.UnpublishTrack(publication.SID())
+}
+
+func (p *mediaPublisher) subscribeIfWatched(publication *lksdk.RemoteTrackPublication, sender *lksdk.RemoteParticipant) {
+	if !slices.Contains(p.watchedIDs, sender.Identity()) {
+		return
+	}
+	if err := publication.SetSubscribed(true); err != nil {
+		log.Printf("subscribe to %s: %v", sender.Identity(), err)
+	}
+}
+
+// receiveTrack selects the track's layer and discards its packets.
+func (p *mediaPublisher) receiveTrack(track *webrtc.TrackRemote, publication *lksdk.RemoteTrackPublication, sender *lksdk.RemoteParticipant) {
+	layer := videoLayers[0]
+	if sender.Identity() == p.watchedIDs[0] {
+		layer = videoLayers[1]
+	}
+	if track.Kind() == webrtc.RTPCodecTypeVideo {
+		publication.SetVideoDimensions(layer.width, layer.height)
+	}
+	go func() {
+		buffer := make([]byte, maxPacketSize)
+		for {
+			if _, _, err := track.Read(buffer); err != nil {
+				return
+			}
+		}
+	}()
 }
 
 func (p *mediaPublisher) replaceRoom(room *lksdk.Room, spaceID uuid.UUID) (previous *lksdk.Room) {

@@ -8,12 +8,15 @@ import { getCommandOutput } from './run-command';
 const PORTRAIT_COUNT = 6;
 const DURATION_SEC = 4;
 const FRAME_RATE = 15;
+const TEACHER_PORTRAIT_NUMBER = 1;
 
-/** The simulcast layers that the app publishes. */
-const VIDEO_LAYERS = [
-  { height: 180, bitrate: '70k' },
-  { height: 360, bitrate: '300k' },
-];
+/** Returns the simulcast layers that the app publishes. A host's low layer has a higher bitrate. */
+function getVideoLayers(portraitNumber: number): { height: number; bitrate: string }[] {
+  return [
+    { height: 180, bitrate: portraitNumber === TEACHER_PORTRAIT_NUMBER ? '90k' : '70k' },
+    { height: 360, bitrate: '300k' },
+  ];
+}
 
 function runFfmpeg(args: string[]): Promise<string> {
   return getCommandOutput('ffmpeg', ['-loglevel', 'error', '-y', ...args]);
@@ -33,7 +36,7 @@ async function renderPortrait(number: number, outputDirectory: string): Promise<
   // The crop window moves along a closed curve, so the loop has no visible cut.
   const phase = `2*PI*t/${DURATION_SEC}+${number}`;
   const motion = `format=yuv420p,loop=-1:1,crop=1280:720:40+24*sin(${phase}):185+8*sin(2*(${phase}))`;
-  for (const { height, bitrate } of VIDEO_LAYERS) {
+  for (const { height, bitrate } of getVideoLayers(number)) {
     await runFfmpeg([
       ...['-framerate', `${FRAME_RATE}`, '-i', `${outputPrefix}.png`, '-t', `${DURATION_SEC}`],
       // Sensor-like noise makes the encoder use its whole bitrate, as it does for a camera.

@@ -13,6 +13,8 @@ type ResolveTarget = (client: Socket) => Promise<Address>;
 
 /** A loopback TCP proxy that can simulate an outage. */
 export class TcpProxy {
+  /** The payload forwarded so far, in both directions. */
+  byteCount = 0;
   private readonly server = createServer({ noDelay: true }, (client) => this.accept(client));
   private readonly sockets = new Set<Socket>();
   private isCut = false;
@@ -60,6 +62,9 @@ export class TcpProxy {
         client.on('close', () => target.destroySoon());
         target.on('close', () => client.destroySoon());
         client.pipe(target).pipe(client);
+        for (const socket of [client, target]) {
+          socket.on('data', (chunk) => (this.byteCount += chunk.length));
+        }
       },
       () => client.destroy(),
     );

@@ -5,7 +5,13 @@ import type { Stack } from '../../dev/stack/temporary-stack';
 import { SECURE_STORAGE_PREFIX } from '../../dev/stand-ins/storage';
 import { type CaptureOptions, captureScreen, setLocale } from './capture';
 import { NetworkProxy } from './network-proxy';
-import { expectMediaFrom, getRtcStats, type RtcStats, type Senders } from './rtc-stats';
+import {
+  expectMediaFrom,
+  expectNoAudio,
+  getRtcStats,
+  type RtcStats,
+  type Senders,
+} from './rtc-stats';
 import type { Schema } from './schema';
 
 const LOAD_TIMEOUT_MS = 90_000;
@@ -14,7 +20,7 @@ export interface ClientOptions {
   path?: string;
   locale?: Schema<'Locale'>;
   viewport?: { width: number; height: number };
-  /** Required by cutNetwork, restoreNetwork and blockUdp. */
+  /** Required by the methods that cut, restore or measure the client's network. */
   hasNetworkProxy?: boolean;
   /** Runs before the app loads: for init scripts, routes and `context.clock`. */
   beforeLoad?: (context: BrowserContext) => Promise<unknown>;
@@ -125,6 +131,10 @@ export class Client {
     return expectMediaFrom(this.page, 'audio', senders);
   }
 
+  expectNoAudio(): Promise<void> {
+    return expectNoAudio(this.page);
+  }
+
   expectVideoFrom(senders: Senders): Promise<void> {
     return expectMediaFrom(this.page, 'video', senders);
   }
@@ -142,6 +152,11 @@ export class Client {
 
   blockUdp(): void {
     this.getNetworkProxy().cutUdp();
+  }
+
+  /** Returns the bytes that have crossed the client's network so far, in both directions. */
+  getTransferredByteCount(): number {
+    return this.getNetworkProxy().byteCount;
   }
 
   private getNetworkProxy(): NetworkProxy {

@@ -14,6 +14,8 @@ export { expect } from '@playwright/test';
 export type { Client, Mailbox, School, SocketClient, Stack, TestUser };
 export type { Classroom, TestLesson } from './school';
 
+export type OpenClient = (user: TestUser | null, options?: ClientOptions) => Promise<Client>;
+
 interface WorkerFixtures {
   serverEnvironment: Environment;
   hasDatabaseProxy: boolean;
@@ -25,7 +27,7 @@ interface WorkerFixtures {
 interface TestFixtures {
   mailbox: Mailbox;
   /** Opens the app in a new browser context, signed in unless `user` is null. */
-  openClient: (user: TestUser | null, options?: ClientOptions) => Promise<Client>;
+  openClient: OpenClient;
   /** Connects a client that has a socket but no browser and no media. */
   connectSocket: (identity: TestUser | { accessToken: string }) => Promise<SocketClient>;
   /** Joins users who publish looped video and audio without a browser. */

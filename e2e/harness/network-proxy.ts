@@ -6,6 +6,7 @@ import type { Socket } from 'node:net';
 import { LOOPBACK_HOST } from '../../dev/stack/backend';
 import { type Address, TcpProxy } from '../../dev/stack/tcp-proxy';
 
+const IP_AND_UDP_HEADER_BYTES = 28;
 const SOCKS_NO_AUTHENTICATION = Buffer.from([5, 0]);
 const SOCKS_SUCCEEDED = Buffer.from([5, 0, 0, 1, 0, 0, 0, 0, 0, 0]);
 
@@ -21,6 +22,7 @@ async function acceptSocksRequest(client: Socket): Promise<Address> {
 /** Forwards datagrams to one loopback port, from a separate socket for each sender. */
 class UdpRelay {
   isCut = false;
+  byteCount = 0;
   private readonly listener = createSocket('udp4');
   private readonly upstreams = new Map<string, UdpSocket>();
 
@@ -28,7 +30,8 @@ class UdpRelay {
 
   async start(): Promise<number> {
     this.listener.on('message', (datagram, sender) => {
-      if (!this.isCut) this.getUpstream(sender).send(datagram, this.targetPort, LOOPBACK_HOST);
+      if (!this.isCut)
+        this.forward(datagram, this.getUpstream(sender), this.targetPort, LOOPBACK_HOST);
     });
     await once(this.listener.bind(0, LOOPBACK_HOST), 'listening');
     return this.listener.address().port;
@@ -39,13 +42,18 @@ class UdpRelay {
     [this.listener, ...this.upstreams.values()].forEach((socket) => socket.close());
   }
 
+  private forward(datagram: Buffer, socket: UdpSocket, port: number, host: string): void {
+    this.byteCount += datagram.length + IP_AND_UDP_HEADER_BYTES;
+    socket.send(datagram, port, host);
+  }
+
   private getUpstream({ address, port }: RemoteInfo): UdpSocket {
     const key = `${address}:${port}`;
     let upstream = this.upstreams.get(key);
     if (!upstream) {
       upstream = createSocket('udp4').bind(0, LOOPBACK_HOST);
       upstream.on('message', (datagram) => {
-        if (!this.isCut) this.listener.send(datagram, port, address);
+        if (!this.isCut) this.forward(datagram, this.listener, port, address);
       });
       this.upstreams.set(key, upstream);
     }
@@ -107,6 +115,11 @@ export class NetworkProxy {
     const relayPort = await udpRelay.start();
     const tcpProxy = await TcpProxy.start(acceptSocksRequest);
     return new NetworkProxy(tcpProxy, udpRelay, { mediaPort, relayPort });
+  }
+
+  /** The size of the UDP packets with their headers, plus the payload of the TCP connections. */
+  get byteCount(): number {
+    return this.udpRelay.byteCount + this.tcpProxy.byteCount;
   }
 
   get socksUrl(): string {

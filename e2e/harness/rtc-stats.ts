@@ -47,6 +47,18 @@ export async function getRtcStats(page: Page): Promise<RtcStats> {
   };
 }
 
+/** Waits until no audio has arrived between two samples taken half a second apart. */
+export async function expectNoAudio(page: Page): Promise<void> {
+  let previousByteCount: number | undefined;
+  async function isAudioArriving(): Promise<boolean> {
+    const { audioBytesReceived } = await getRtcStats(page);
+    const hasChanged = audioBytesReceived !== previousByteCount;
+    previousByteCount = audioBytesReceived;
+    return hasChanged;
+  }
+  await expect.poll(isAudioArriving, { intervals: [500] }).toBe(false);
+}
+
 /** The number of senders, or the senders themselves. */
 export type Senders = number | { id: string }[];
 

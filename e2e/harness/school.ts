@@ -51,7 +51,11 @@ export class School {
   private classCount = 0;
 
   constructor(private readonly stack: Stack) {
-    this.pool = new Pool({ connectionString: stack.databaseUrl, max: 2 });
+    this.pool = new Pool({
+      connectionString: stack.databaseUrl,
+      max: 2,
+      options: '-c synchronous_commit=off',
+    });
   }
 
   close(): Promise<void> {

@@ -11,6 +11,8 @@ import type { TestUser } from './school';
 export interface PublisherOptions {
   /** Those of the users who also publish a voice. All of them by default. */
   speakers?: TestUser[];
+  /** Whose tracks the users receive: the first at 360p, the others at 180p. None by default. */
+  watchedUsers?: TestUser[];
 }
 
 /**
@@ -21,13 +23,14 @@ export async function startVideoPublishers(
   stack: Stack,
   lesson: { id: string },
   users: TestUser[],
-  { speakers = users }: PublisherOptions = {},
+  { speakers = users, watchedUsers = [] }: PublisherOptions = {},
 ): Promise<Service> {
   const participants = users.map(({ id, email, password, displayName }) => ({
     email,
     password,
     portrait: getPortraitNumber(displayName),
     isSpeaking: speakers.some((speaker) => speaker.id === id),
+    watchedIds: watchedUsers.map((user) => user.id),
   }));
   const simulator = new Service({
     name: `simulator-${randomUUID()}`,
