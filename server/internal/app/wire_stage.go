@@ -5,7 +5,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"klasno/server/internal/apperror"
 	"klasno/server/internal/realtime"
 	"klasno/server/internal/room/board"
 	"klasno/server/internal/room/poll"
@@ -21,8 +20,9 @@ func (a *App) wireStage() error {
 		Clock:   a.Clock,
 		Rooms:   a.Rooms,
 		MuteAll: a.Moderation.MuteAll,
-		GetRecording: func(_ context.Context, _, recordingID uuid.UUID) (sharedvideo.Recording, error) {
-			return sharedvideo.Recording{}, apperror.NotFound("recording %s does not exist", recordingID)
+		GetRecording: func(ctx context.Context, roomID, recordingID uuid.UUID) (sharedvideo.Recording, error) {
+			recording, err := a.Recordings.GetShareable(ctx, roomID, recordingID)
+			return sharedvideo.Recording{Title: recording.Title, PlaybackURL: recording.PlaybackURL}, err
 		},
 	})
 

@@ -9,8 +9,22 @@ import { SceneCache } from './scene-cache';
 function buildStrokes(count: number): BoardStroke[] {
   return Array.from({ length: count }, (_, index) => {
     const y = index === 0 ? 0 : 0.5 + index / (2 * count);
-    const path = encode([[0, y], [1, y]], 4);
-    return { id: `${index}`, revision: index + 1, authorId: 'a', tool: 'pen', color: 'red', size: 3, path };
+    const path = encode(
+      [
+        [0, y],
+        [1, y],
+      ],
+      4,
+    );
+    return {
+      id: `${index}`,
+      revision: index + 1,
+      authorId: 'a',
+      tool: 'pen',
+      color: 'red',
+      size: 3,
+      path,
+    };
   });
 }
 

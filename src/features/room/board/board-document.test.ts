@@ -1,14 +1,39 @@
 import type { BoardStroke } from '@/components/board-canvas';
 
-import { applyChanges, applyEvent, EMPTY_DOCUMENT, type BoardChanges, type BoardDocument } from './board-document';
+import {
+  applyChanges,
+  applyEvent,
+  EMPTY_DOCUMENT,
+  type BoardChanges,
+  type BoardDocument,
+} from './board-document';
 
 function buildStroke(revision: number): BoardStroke {
-  return { id: `${revision}`, revision, authorId: 'a', tool: 'pen', color: 'red', size: 1, path: '??' };
+  return {
+    id: `${revision}`,
+    revision,
+    authorId: 'a',
+    tool: 'pen',
+    color: 'red',
+    size: 1,
+    path: '??',
+  };
 }
 
-function buildPage(revision: number, strokeRevisions: number[], rest?: Partial<BoardChanges>): BoardChanges {
+function buildPage(
+  revision: number,
+  strokeRevisions: number[],
+  rest?: Partial<BoardChanges>,
+): BoardChanges {
   const strokes = strokeRevisions.map(buildStroke);
-  return { revision, latestRevision: revision, clearedRevision: 0, erasedRevisions: [], strokes, ...rest };
+  return {
+    revision,
+    latestRevision: revision,
+    clearedRevision: 0,
+    erasedRevisions: [],
+    strokes,
+    ...rest,
+  };
 }
 
 function listRevisions(document: BoardDocument) {

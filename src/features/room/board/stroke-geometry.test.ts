@@ -11,7 +11,10 @@ function buildZigzag(pointCount: number): Point[] {
 }
 
 function buildStroke(points: Point[], index: number): BoardStroke {
-  const path = encode(points.map(({ x, y }) => [x / 750, y / 1000]), 4);
+  const path = encode(
+    points.map(({ x, y }) => [x / 750, y / 1000]),
+    4,
+  );
   return { ...style, id: `${index}`, revision: index + 1, authorId: 'a', path };
 }
 
@@ -46,7 +49,10 @@ describe('findLastGesture', () => {
 });
 
 describe('createHitTest', () => {
-  const corners = [{ x: 100, y: 100 }, { x: 300, y: 300 }];
+  const corners = [
+    { x: 100, y: 100 },
+    { x: 300, y: 300 },
+  ];
   const rectangle: Drawing = { ...style, tool: 'shape', shape: 'rectangle', points: corners };
 
   test('hits a shape on its line, not inside it', () => {

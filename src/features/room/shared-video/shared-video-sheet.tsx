@@ -10,7 +10,8 @@ import { TextField } from '@/components/text-field';
 import type { Schema } from '@/lib/api';
 import { translateError, useTranslation } from '@/lib/i18n';
 
-import { closePanel, sendRoomCommand, useIsPanelOpen } from '../presence';
+import { closePanel, sendRoomCommand, useIsPanelOpen, usePresenceStore } from '../presence';
+import { RecordingPicker } from './recording-picker';
 
 type VideoChoice = Pick<Schema<'VideoStartCommand'>, 'url' | 'recordingId'>;
 
@@ -23,6 +24,7 @@ async function startVideo(choice: VideoChoice): Promise<void> {
 export function SharedVideoSheet(): ReactElement {
   const t = useTranslation();
   const isOpen = useIsPanelOpen('video-picker');
+  const isLesson = usePresenceStore((state) => state.kind === 'lesson');
   const [url, setUrl] = useState('');
   const [failure, setFailure] = useState<unknown>();
   const [isStarting, setIsStarting] = useState(false);
@@ -80,6 +82,11 @@ export function SharedVideoSheet(): ReactElement {
         isLoading={isStarting}
         onPress={() => void submitUrl()}
       />
+      {isLesson && (
+        <RecordingPicker
+          onSelect={(recordingId) => void startVideo({ recordingId }).catch(showError)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -7,9 +7,17 @@ const serverNowMs = Date.parse(updatedAt) + 10_000;
 /** At `serverNowMs` it is expected at 110 seconds. */
 const playing = { playing: true, positionSec: 100, updatedAt };
 const paused = { ...playing, playing: false };
-const inSync: PlayerStatus = { isLoading: false, isPlaying: true, positionSec: 110, durationSec: 300 };
+const inSync: PlayerStatus = {
+  isLoading: false,
+  isPlaying: true,
+  positionSec: 110,
+  durationSec: 300,
+};
 
-function planFor(status: Partial<PlayerStatus>, input?: Partial<Parameters<typeof planCorrection>[0]>) {
+function planFor(
+  status: Partial<PlayerStatus>,
+  input?: Partial<Parameters<typeof planCorrection>[0]>,
+) {
   return planCorrection({
     timeline: playing,
     status: { ...inSync, ...status },
@@ -47,7 +55,10 @@ test("follows the host's seek even during the cooldown", () => {
 });
 
 test('resumes a player that the system has paused', () => {
-  expect(planFor({ isPlaying: false, positionSec: 90 })).toEqual({ seekToSec: 110, action: 'play' });
+  expect(planFor({ isPlaying: false, positionSec: 90 })).toEqual({
+    seekToSec: 110,
+    action: 'play',
+  });
 });
 
 test('waits for a tap when autoplay is blocked', () => {
