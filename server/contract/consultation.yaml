@@ -5,7 +5,8 @@ components:
       content: { application/json: { schema: { $ref: '#/components/schemas/Consultation' } } }
   schemas:
     ErrorCode:
-      enum: [link_invalid, link_not_yet_valid, invalid_email, invalid_guest_name, consultation_in_past]
+      enum:
+        [link_invalid, link_not_yet_valid, invalid_email, invalid_guest_name, consultation_in_past]
     Consultation:
       type: object
       required:

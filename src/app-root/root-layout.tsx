@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
+import { useGuestReplacedNotice } from '@/features/consultation/guest-replaced-notice';
 import { useSession } from '@/lib/session';
 import { colors } from '@/lib/theme';
 
@@ -20,6 +21,7 @@ export function RootLayout(): ReactNode {
   const isGuest = useSession((state) => state.guest !== null);
   const isSignedIn = userId !== undefined;
   useSessionServices();
+  useGuestReplacedNotice();
 
   return (
     <ThemeProvider value={navigationTheme}>

@@ -1,1 +1,1 @@
-export { SkeletonList as default } from '@/components/skeleton';
+export { ScheduleScreen as default } from '@/features/schedule/schedule-screen';

@@ -1,1 +1,1 @@
-export { SkeletonList as default } from '@/components/skeleton';
+export { ProfileScreen as default } from '@/features/profile/profile-screen';

@@ -1,0 +1,1 @@
+export { NewConsultationScreen as default } from '@/features/schedule/forms/new-consultation-screen';

@@ -1,0 +1,1 @@
+export { NewLessonScreen as default } from '@/features/schedule/forms/lesson-screens';

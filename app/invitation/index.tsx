@@ -1,0 +1,1 @@
+export { PasteLinkScreen as default } from '@/features/consultation/paste-link-screen';

@@ -1,0 +1,72 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useMutation } from '@tanstack/react-query';
+import { router, useFocusEffect } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { FormTextField } from '@/components/form-text-field';
+import { api, getErrorCode } from '@/lib/api';
+import { translateError, useTranslation } from '@/lib/i18n';
+import { useIsOnline } from '@/lib/network';
+import { endGuestSession, startGuestSession, useSession } from '@/lib/session';
+import { createTextSchema } from '@/lib/validation';
+
+const nameSchema = object({
+  name: createTextSchema({ min: 2, max: 60 }, 'consultation.errors.invalid_guest_name'),
+});
+
+interface GuestNameFormProps {
+  token: string;
+  onLinkInvalid: () => void;
+}
+
+export function GuestNameForm({ token, onLinkInvalid }: GuestNameFormProps): ReactNode {
+  const t = useTranslation();
+  const isOnline = useIsOnline();
+  const guest = useSession((state) => state.guest);
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(nameSchema),
+    defaultValues: { name: '' },
+  });
+  const { mutate, data, error, isPending } = useMutation({
+    mutationFn: (name: string) => api.post('/consultations/redeem', { body: { token, name } }),
+    onSuccess: startGuestSession,
+    onError: (failure) => getErrorCode(failure) === 'link_invalid' && onLinkInvalid(),
+  });
+  const submitName = handleSubmit(({ name }) => mutate(name));
+
+  // The call route exists only with a session, so navigation waits for the render that has one.
+  useEffect(() => {
+    if (guest && guest === data) router.push(`/call/${guest.consultationId}?kind=consultation`);
+  }, [guest, data]);
+
+  // Coming back from the Lobby with the system's back button ends the guest's session.
+  useFocusEffect(endGuestSession);
+
+  return (
+    <Card className="gap-4 p-4">
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('consultation.entry.name')}
+        hint={t('consultation.entry.nameHint')}
+        icon="person-outline"
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="go"
+        onSubmitEditing={() => submitName()}
+        error={error ? translateError(error) : undefined}
+      />
+      <Button
+        label={t('common.continue')}
+        trailingIcon="arrow-forward"
+        disabled={!isOnline}
+        isLoading={isPending}
+        onPress={submitName}
+      />
+    </Card>
+  );
+}
