@@ -107,6 +107,215 @@ paths:
                 $ref: "#/components/schemas/User"
         default:
           $ref: "#/components/responses/Failure"
+  /consultations:
+    get:
+      operationId: listConsultations
+      summary: Lists the caller's consultations that start in [from, to). Teachers and
+        mentors only.
+      parameters:
+        - name: from
+          in: query
+          required: true
+          schema:
+            type: string
+            format: date-time
+        - name: to
+          in: query
+          required: true
+          schema:
+            type: string
+            format: date-time
+      responses:
+        "200":
+          description: Consultations by start time.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ConsultationList"
+        default:
+          $ref: "#/components/responses/Failure"
+    post:
+      operationId: createConsultation
+      summary: Schedules a consultation and emails the invitation. Teachers and
+        mentors only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewConsultation"
+      responses:
+        "200":
+          $ref: "#/components/responses/ConsultationResponse"
+        default:
+          $ref: "#/components/responses/Failure"
+  /consultations/invitation:
+    post:
+      operationId: describeInvitation
+      summary: Describes the consultation behind a link, also before its window opens.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InvitationToken"
+      responses:
+        "200":
+          description: The invitation. Nothing is changed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invitation"
+        default:
+          $ref: "#/components/responses/Failure"
+  /consultations/redeem:
+    post:
+      operationId: redeemInvitation
+      summary: Starts the guest's session and revokes the earlier one.
+      description: A link is valid from 30 minutes before startsAt until 2 hours after it.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/Redemption"
+      responses:
+        "200":
+          description: A session for this consultation's room only.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GuestSession"
+        default:
+          $ref: "#/components/responses/Failure"
+  /consultations/{id}:
+    get:
+      operationId: getConsultation
+      security:
+        - user: []
+        - guest: []
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          $ref: "#/components/responses/ConsultationResponse"
+        default:
+          $ref: "#/components/responses/Failure"
+  /consultations/{id}/link:
+    get:
+      operationId: getConsultationLink
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The guest's current link.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InvitationLink"
+        default:
+          $ref: "#/components/responses/Failure"
+  /consultations/{id}/resend:
+    post:
+      operationId: resendInvitation
+      summary: Emails a new link, and revokes the old link and the session made from it.
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          $ref: "#/components/responses/ConsultationResponse"
+        default:
+          $ref: "#/components/responses/Failure"
+  /consultations/{id}/open:
+    post:
+      operationId: openConsultation
+      summary: Makes the consultation live, while its link is valid.
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          $ref: "#/components/responses/ConsultationResponse"
+        default:
+          $ref: "#/components/responses/Failure"
+  /consultations/{id}/end:
+    post:
+      operationId: endConsultation
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          $ref: "#/components/responses/ConsultationResponse"
+        default:
+          $ref: "#/components/responses/Failure"
+  /consultations/{id}/cancel:
+    post:
+      operationId: cancelConsultation
+      summary: Cancels a scheduled consultation and tells the guest by email.
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          $ref: "#/components/responses/ConsultationResponse"
+        default:
+          $ref: "#/components/responses/Failure"
+  /invitation/{token}:
+    get:
+      operationId: showInvitationPage
+      tags:
+        - raw
+      summary: The page behind an emailed link, with "Open in app" and the store links.
+      security: []
+      parameters:
+        - name: token
+          in: path
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          description: The host and the time.
+          content:
+            text/html:
+              schema:
+                type: string
+        "410":
+          description: The link is no longer valid.
+          content:
+            text/html:
+              schema:
+                type: string
+  /.well-known/apple-app-site-association:
+    get:
+      operationId: getAppleAppSiteAssociation
+      tags:
+        - raw
+      summary: Lets iOS open invitation links in the app.
+      security: []
+      responses:
+        "200":
+          description: Apple's association file.
+          content:
+            application/json:
+              schema:
+                type: object
+  /.well-known/assetlinks.json:
+    get:
+      operationId: getAndroidAssetLinks
+      tags:
+        - raw
+      summary: Lets Android open invitation links in the app.
+      security: []
+      responses:
+        "200":
+          description: Digital Asset Links statements.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
   /files:
     post:
       operationId: uploadFile

@@ -17,10 +17,12 @@ import (
 	"klasno/server/internal/throttle"
 )
 
+// LinkLifetime is how long after the start a link stays valid.
+const LinkLifetime = 2 * time.Hour
+
 const (
-	// A link is valid from linkLeadTime before the start until linkLifetime after it.
+	// linkLeadTime is how long before the start a link becomes valid.
 	linkLeadTime = 30 * time.Minute
-	linkLifetime = 2 * time.Hour
 
 	mailBurst          = 40
 	mailInterval       = time.Minute

@@ -83,7 +83,7 @@ func (s *Service) buildRow(hostID uuid.UUID, request api.NewConsultation) (Consu
 		Locale:     request.Locale,
 		StartsAt:   request.StartsAt,
 		EndsAt:     request.StartsAt.Add(time.Duration(request.DurationMinutes) * time.Minute),
-		ExpiresAt:  request.StartsAt.Add(linkLifetime),
+		ExpiresAt:  request.StartsAt.Add(LinkLifetime),
 		Status:     api.LessonStatusScheduled,
 	}
 	if !row.EndsAt.After(s.Clock.Now()) {
