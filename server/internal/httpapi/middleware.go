@@ -29,6 +29,8 @@ const (
 
 var validationOptions = &openapi3filter.Options{
 	AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
+	// The handler then receives the validated value, not a second, case-insensitive decoding.
+	KeepValidatedValue: true,
 	// The details quote the rejected value, which may be a password.
 	SchemaValidationOptions: []openapi3.SchemaValidationOption{openapi3.DisableSchemaErrorDetails()},
 }

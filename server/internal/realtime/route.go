@@ -2,10 +2,10 @@ package realtime
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/oapi-codegen/runtime"
 	"golang.org/x/time/rate"
 
 	"klasno/server"
@@ -30,15 +30,16 @@ type Route struct {
 	name   string
 	limit  RateLimit
 	schema *openapi3.Schema
-	handle func(ctx context.Context, caller room.Caller, payload []byte) (any, error)
+	handle func(ctx context.Context, caller room.Caller, payload any) (any, error)
 }
 
 // NewQuery routes an event to a handler whose result is the acknowledgement's data. The handler's
 // context carries the caller's auth.Principal.
 func NewQuery[Payload, Reply any](name string, limit RateLimit, handle func(context.Context, room.Caller, Payload) (Reply, error)) Route {
-	return Route{name: name, limit: limit, handle: func(ctx context.Context, caller room.Caller, encoded []byte) (any, error) {
+	return Route{name: name, limit: limit, handle: func(ctx context.Context, caller room.Caller, value any) (any, error) {
 		var payload Payload
-		if err := json.Unmarshal(encoded, &payload); err != nil {
+		// Unlike encoding/json, this matches names exactly, so it binds only what was validated.
+		if err := runtime.BindJSONValue(value, &payload); err != nil {
 			return nil, newPayloadError(name, err)
 		}
 		return handle(ctx, caller, payload)
@@ -57,11 +58,7 @@ func (r Route) dispatch(ctx context.Context, caller room.Caller, payload any) (a
 	if err := r.schema.VisitJSON(payload, openapi3.DisableSchemaErrorDetails()); err != nil {
 		return nil, newPayloadError(r.name, err)
 	}
-	encoded, err := json.Marshal(payload)
-	if err != nil {
-		return nil, newPayloadError(r.name, err)
-	}
-	return r.handle(ctx, caller, encoded)
+	return r.handle(ctx, caller, payload)
 }
 
 func bindSchemas(routes []Route) (map[string]Route, error) {

@@ -131,4 +131,14 @@ func (s *Server) authenticate(client *socket.Socket, next func(*socket.ExtendedE
 	client.SetData(principal)
 	client.Join(socket.Room(event.UserChannel(principal.ID)))
 	next(nil)
+
+	// Socket.IO confirms the connection before it registers it, in a queued task, and closes a client
+	// whose first event arrives in between. This function runs on the connection's reader, so
+	// waiting for that task keeps the event unread until then.
+	registered := make(chan struct{})
+	client.Enqueue(func() { close(registered) })
+	select {
+	case <-registered:
+	case <-ctx.Done():
+	}
 }
