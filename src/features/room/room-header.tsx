@@ -9,6 +9,7 @@ import { formatDuration, useServerNowMs } from '@/lib/time';
 import { LeaveButton } from './connection';
 import { PeopleButton } from './people-sheet';
 import { useGroupNumber, usePresenceStore, useSpaceId } from './presence';
+import { RecordingIndicator } from './recording';
 
 function ElapsedTime(): ReactElement {
   const openedAt = usePresenceStore((state) => state.openedAt);
@@ -32,6 +33,7 @@ export function RoomHeader({ onExit }: { onExit: () => void }): ReactElement {
           {title || t('room.consultation')}
         </Text>
         <View className="min-h-6 flex-row items-center gap-2" testID="room-status">
+          <RecordingIndicator />
           {groupNumber !== undefined && (
             <Chip label={t('breakout.groupName', { number: groupNumber })} />
           )}

@@ -19,6 +19,7 @@ import {
   useIsPanelOpen,
   useRoomKind,
 } from './presence';
+import { RecordingTool } from './recording';
 import { SharedVideoTool } from './shared-video';
 
 export function ToolsButton(): ReactElement {
@@ -48,6 +49,7 @@ export function ToolsSheet(): ReactElement {
         <GroupsTool />
         <SharedVideoTool />
         {isModerator && <MuteAllTool />}
+        <RecordingTool />
       </View>
       <RowGroup>
         {isModerator && <LocksRow />}

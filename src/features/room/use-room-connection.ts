@@ -11,6 +11,7 @@ import { guestModule } from './people';
 import { pollsModule } from './polls';
 import { openRoomConnection, type RoomConnectionOptions, type RoomModule } from './presence';
 import { reactionsModule } from './reactions';
+import { recordingModule } from './recording';
 import { sharedVideoModule } from './shared-video';
 
 const ROOM_MODULES: RoomModule[] = [
@@ -20,6 +21,7 @@ const ROOM_MODULES: RoomModule[] = [
   breakoutModule,
   guestModule,
   pollsModule,
+  recordingModule,
   // A running video takes the stage from an open board, so it is applied later.
   boardModule,
   sharedVideoModule,

@@ -94,7 +94,7 @@ export function EndRoomButton(): ReactElement {
     const path = { id: usePresenceStore.getState().roomId };
     setIsEnding(true);
     try {
-      await api.post('/lessons/{id}/end', { path });
+      await api.post(kind === 'lesson' ? '/lessons/{id}/end' : '/consultations/{id}/end', { path });
       if (usePresenceStore.getState().roomId === path.id) exitRoom('ended');
     } catch (error) {
       showError(error);
