@@ -30,7 +30,10 @@ const (
 // startTime is 09:00 on a Monday in Kyiv.
 var startTime = time.Date(2030, time.January, 14, 7, 0, 0, 0, time.UTC)
 
-var mediaServer *mediatest.Server
+var (
+	mediaServer *mediatest.Server
+	databases   postgrestest.Pool
+)
 
 func TestMain(m *testing.M) {
 	slog.SetDefault(slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelError})))
@@ -41,6 +44,10 @@ func TestMain(m *testing.M) {
 	}
 	exitCode := m.Run()
 	mediaServer.Stop()
+	if err := databases.Close(); err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		exitCode = 1
+	}
 	os.Exit(exitCode)
 }
 
@@ -62,7 +69,7 @@ func startHarness(t *testing.T, overrides ...map[string]string) *harness {
 
 func startSerialHarness(t *testing.T, overrides ...map[string]string) *harness {
 	h := &harness{t: t, clock: clockwork.NewFakeClockAt(startTime), environment: map[string]string{
-		"DATABASE_URL":       postgrestest.CreateDatabase(t),
+		"DATABASE_URL":       databases.Acquire(t),
 		"TOKEN_SECRET":       "a-test-secret-of-at-least-32-bytes",
 		"ACCESS_TOKEN_TTL":   "2400h",
 		"DATA_DIRECTORY":     t.TempDir(),

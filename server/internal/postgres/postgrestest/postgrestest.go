@@ -23,15 +23,10 @@ const poolSize = 4
 // created on the server at DATABASE_URL, by default localhost; that database itself is untouched.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
-	address, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://127.0.0.1:5432/postgres"))
+	name, err := createDatabase()
 	require.NoError(t, err)
-	address.Path = "/postgres"
-	maintenanceURL := address.String()
-	name := "klasno_test_" + strings.ToLower(rand.Text())
-	execute(t, maintenanceURL, "CREATE DATABASE "+name, "ALTER DATABASE "+name+" SET synchronous_commit = off")
-	t.Cleanup(func() { execute(t, maintenanceURL, "DROP DATABASE "+name+" WITH (FORCE)") })
-	address.Path = "/" + name
-	return address.String()
+	t.Cleanup(func() { require.NoError(t, dropDatabase(name)) })
+	return getURL(name)
 }
 
 // Open returns a connection pool to a migrated database of the test's own.
@@ -50,14 +45,35 @@ func Connect(t testing.TB, databaseURL string) *gorm.DB {
 	return db
 }
 
-func execute(t testing.TB, databaseURL string, statements ...string) {
-	t.Helper()
+func createDatabase() (name string, err error) {
+	name = "klasno_test_" + strings.ToLower(rand.Text())
+	return name, execute("postgres", "CREATE DATABASE "+name, "ALTER DATABASE "+name+" SET synchronous_commit = off")
+}
+
+func dropDatabase(name string) error {
+	return execute("postgres", "DROP DATABASE "+name+" WITH (FORCE)")
+}
+
+func getURL(databaseName string) string {
+	address, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://127.0.0.1:5432"))
+	if err != nil {
+		panic("DATABASE_URL is not a URL")
+	}
+	address.Path = "/" + databaseName
+	return address.String()
+}
+
+func execute(databaseName string, statements ...string) error {
 	ctx := context.Background()
-	connection, err := pgx.Connect(ctx, databaseURL)
-	require.NoError(t, err)
+	connection, err := pgx.Connect(ctx, getURL(databaseName))
+	if err != nil {
+		return err
+	}
 	defer func() { _ = connection.Close(ctx) }()
 	for _, statement := range statements {
-		_, err = connection.Exec(ctx, statement)
-		require.NoError(t, err)
+		if _, err := connection.Exec(ctx, statement); err != nil {
+			return err
+		}
 	}
+	return nil
 }
