@@ -4,7 +4,7 @@ paths:
       operationId: uploadFile
       tags: [raw]
       summary: Stores one file of at most 20 MiB. A file that stays unattached for 24 hours is deleted.
-      description: The request has no total timeout. It fails after 15 seconds without progress.
+      description: The request has no total timeout. It fails after 30 seconds without progress.
       requestBody:
         required: true
         content:
