@@ -1,1 +1,1 @@
-export { SkeletonList as default } from '@/components/skeleton';
+export { HomeworkTabScreen as default } from '@/features/homework';

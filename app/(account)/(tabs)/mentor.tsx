@@ -1,1 +1,1 @@
-export { SkeletonList as default } from '@/components/skeleton';
+export { MentorTabScreen as default } from '@/features/mentor-chat';

@@ -1,0 +1,1 @@
+export { EditHomeworkScreen as default } from '@/features/homework';

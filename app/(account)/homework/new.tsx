@@ -1,0 +1,1 @@
+export { NewHomeworkScreen as default } from '@/features/homework';

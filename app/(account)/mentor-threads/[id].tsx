@@ -1,0 +1,1 @@
+export { MentorThreadScreen as default } from '@/features/mentor-chat';

@@ -1,0 +1,186 @@
+import { type ReactNode, useState } from 'react';
+import { Linking, View } from 'react-native';
+
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { IconButton } from '@/components/icon-button';
+import { ListRow, RowGroup } from '@/components/list-row';
+import { Sheet } from '@/components/sheet';
+import { showSnackbar } from '@/components/snackbar';
+import { Text } from '@/components/text';
+import { useAdapters } from '@/lib/adapters';
+import { CameraPermissionError, type LocalFile } from '@/lib/adapters/files';
+import { translate, translateError, useTranslation } from '@/lib/i18n';
+
+import { MAX_FILE_COUNT } from '../limits';
+import type { FileRef } from '../queries';
+import { FileRow } from './file-row';
+import { applyFileLimits, namePhotos, type Refusal } from './file-rules';
+import { StoredFile } from './stored-file';
+import {
+  enqueueUpload,
+  type PendingUpload,
+  removeUpload,
+  retryUpload,
+  usePendingUploads,
+} from './upload-queue';
+
+interface AttachmentEditorProps {
+  homeworkId: string;
+  attachments: FileRef[];
+  /** Called when an upload completes, which can be after this component has unmounted. */
+  onAdd: (file: FileRef) => void;
+  onRemove: (file: FileRef) => void;
+}
+
+function showPickerError(error: unknown): void {
+  if (error instanceof CameraPermissionError) {
+    showSnackbar(translate('homework.files.cameraDenied'), {
+      label: translate('homework.files.openSettings'),
+      onPress: () => void Linking.openSettings(),
+    });
+  } else {
+    showSnackbar(translate('homework.files.cannotRead'));
+  }
+}
+
+export function AttachmentEditor(props: AttachmentEditorProps): ReactNode {
+  const { homeworkId, attachments, onAdd, onRemove } = props;
+  const t = useTranslation();
+  const { files } = useAdapters();
+  const uploads = usePendingUploads(homeworkId);
+  const [refusals, setRefusals] = useState<Refusal[]>([]);
+  const [isPhotoSheetOpen, setIsPhotoSheetOpen] = useState(false);
+  const [activePicker, setActivePicker] = useState<'photo' | 'file'>();
+  const names = [...attachments, ...uploads.map(({ file }) => file)].map(({ name }) => name);
+
+  async function attachFiles(
+    picker: 'photo' | 'file',
+    pickFiles: () => Promise<LocalFile[]>,
+  ): Promise<void> {
+    setIsPhotoSheetOpen(false);
+    setActivePicker(picker);
+    try {
+      const picked = await pickFiles();
+      const named = picker === 'photo' ? namePhotos(picked, names) : picked;
+      const result = applyFileLimits(named, names.length);
+      setRefusals(result.refusals);
+      for (const file of result.accepted) {
+        enqueueUpload({ homeworkId, file, files, onUploaded: onAdd });
+      }
+    } catch (error) {
+      showPickerError(error);
+    }
+    setActivePicker(undefined);
+  }
+
+  function removeAttachment(file: FileRef): void {
+    setRefusals([]);
+    onRemove(file);
+  }
+
+  return (
+    <View className="gap-3">
+      {names.length > 0 && (
+        <Card className="py-1.5 pl-3 pr-1">
+          {attachments.map((file) => (
+            <StoredFile
+              key={file.id}
+              file={file}
+              action={<RemoveButton name={file.name} onPress={() => removeAttachment(file)} />}
+            />
+          ))}
+          {uploads.map((upload) => (
+            <UploadRow key={upload.id} upload={upload} />
+          ))}
+        </Card>
+      )}
+      {refusals.length > 0 && (
+        <Banner
+          icon="alert-circle-outline"
+          tone="error"
+          message={refusals
+            .map(({ name, reason }) => t(`homework.files.refusals.${reason}`, { name }))
+            .join('\n')}
+        />
+      )}
+      <View className="flex-row gap-2">
+        <Button
+          label={t('homework.files.photo')}
+          icon="camera-outline"
+          variant="secondary"
+          size="small"
+          className="flex-1"
+          isLoading={activePicker === 'photo'}
+          disabled={activePicker === 'file'}
+          onPress={() => setIsPhotoSheetOpen(true)}
+        />
+        <Button
+          label={t('homework.files.file')}
+          icon="attach"
+          variant="secondary"
+          size="small"
+          className="flex-1"
+          isLoading={activePicker === 'file'}
+          disabled={activePicker === 'photo'}
+          onPress={() => attachFiles('file', files.pickDocuments)}
+        />
+      </View>
+      <Text variant="secondary" className="text-center">
+        {t('homework.files.limits', { fileCount: names.length, maxFileCount: MAX_FILE_COUNT })}
+      </Text>
+      <Sheet
+        isOpen={isPhotoSheetOpen}
+        onClose={() => setIsPhotoSheetOpen(false)}
+        title={t('homework.files.addPhoto')}
+      >
+        <RowGroup>
+          <ListRow
+            icon="camera-outline"
+            label={t('homework.files.takePhoto')}
+            onPress={() => attachFiles('photo', files.takePhoto)}
+          />
+          <ListRow
+            icon="images-outline"
+            label={t('homework.files.choosePhotos')}
+            onPress={() => attachFiles('photo', files.pickPhotos)}
+          />
+        </RowGroup>
+      </Sheet>
+    </View>
+  );
+}
+
+function UploadRow({ upload }: { upload: PendingUpload }): ReactNode {
+  const t = useTranslation();
+  const { id, file, progress, error } = upload;
+  const errorMessage = error?.isTransient
+    ? t('homework.files.uploadInterrupted')
+    : error && translateError(error);
+  return (
+    <FileRow file={file} localUri={file.uri} progress={progress} errorMessage={errorMessage}>
+      {error && (
+        <IconButton
+          icon="refresh"
+          color="accent"
+          accessibilityLabel={t('homework.files.retry', { name: file.name })}
+          onPress={() => retryUpload(id)}
+        />
+      )}
+      <RemoveButton name={file.name} onPress={() => removeUpload(id)} />
+    </FileRow>
+  );
+}
+
+function RemoveButton({ name, onPress }: { name: string; onPress: () => void }): ReactNode {
+  const t = useTranslation();
+  return (
+    <IconButton
+      icon="close"
+      color="secondary"
+      accessibilityLabel={t('homework.files.remove', { name })}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+
+import { useAdapters } from '@/lib/adapters';
+import { subscribeToConnection, useServerEvent } from '@/lib/realtime';
+import { registerSignOutHandler, useCurrentUser } from '@/lib/session';
+
+import { getDraftStore, saveDrafts } from './answer/drafts';
+import { cancelAllUploads, retryTransientUploads } from './files/upload-queue';
+import { refreshHomework } from './queries';
+
+/** Applies homework events, and resumes drafts and uploads when the connection returns. */
+export function HomeworkSync(): null {
+  const userId = useCurrentUser().id;
+  const { files } = useAdapters();
+
+  useServerEvent('homework:changed', ({ homeworkId }) => refreshHomework(homeworkId));
+
+  useEffect(() => {
+    void saveDrafts(userId);
+    return subscribeToConnection((isConnected) => {
+      if (!isConnected) return;
+      void saveDrafts(userId);
+      retryTransientUploads();
+    });
+  }, [userId]);
+
+  useEffect(() => cancelAllUploads, []);
+
+  useEffect(
+    () =>
+      registerSignOutHandler({
+        clearData() {
+          getDraftStore(userId).clear();
+          files.clearDownloads();
+        },
+      }),
+    [userId, files],
+  );
+
+  return null;
+}

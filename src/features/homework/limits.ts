@@ -1,0 +1,17 @@
+import { string } from 'yup';
+
+/** The server's limits. Lengths count code points after trimming. */
+export const MAX_FILE_COUNT = 5;
+export const MAX_FILE_SIZE_BYTES = 20 * 1024 * 1024;
+export const MAX_TITLE_LENGTH = 200;
+export const MAX_GRADE_LENGTH = 20;
+export const MAX_TEXT_LENGTH = 20_000;
+
+export function isWithinLength(text: string, maxLength: number): boolean {
+  return [...text.trim()].length <= maxLength;
+}
+
+/** An optional homework text or comment. */
+export const longTextSchema = string()
+  .defined()
+  .test('length', 'homework.textTooLong', (text) => isWithinLength(text, MAX_TEXT_LENGTH));
