@@ -43,7 +43,7 @@ export function BoardReplay({ strokes, positionSec, onSeek }: BoardReplayProps):
       {canvas}
       {visibleStrokes.length === 0 && (
         <View className="absolute inset-0 items-center justify-center gap-2">
-          <Text variant="secondary" color="boardInk" className="max-w-32 text-center">
+          <Text variant="secondary" color="sheet" className="max-w-32 text-center">
             {t('recordings.board.empty')}
           </Text>
           {nextStrokeSec !== undefined && (
