@@ -58,7 +58,12 @@ export async function startTemporaryStack(options: StackOptions): Promise<Stack>
     allowedOrigins: [webUrl],
     stateDirectory,
     logDirectory: options.logDirectory,
-    serverEnvironment: options.serverEnvironment,
+    serverEnvironment: {
+      // A low-priority render would starve beside the browsers of a test.
+      RECORDING_RENDER_NICENESS: '0',
+      RECORDING_MIN_FREE_MB: '100',
+      ...options.serverEnvironment,
+    },
   });
 
   async function stop(): Promise<void> {
