@@ -81,6 +81,11 @@ func (p *mediaPeer) publishVideo() *lksdk.LocalTrackPublication {
 
 func (p *mediaPeer) publish(mimeType string, source livekit.TrackSource, sample []byte) *lksdk.LocalTrackPublication {
 	t := p.h.t
+	// JoinWithToken returns while the publisher connection is still negotiating.
+	p.h.waitUntil("the publisher connection is stable", func() bool {
+		connection := p.room.LocalParticipant.GetPublisherPeerConnection()
+		return connection.ConnectionState() == webrtc.PeerConnectionStateConnected && connection.SignalingState() == webrtc.SignalingStateStable
+	})
 	track, err := webrtc.NewTrackLocalStaticSample(webrtc.RTPCodecCapability{MimeType: mimeType}, uuid.NewString(), uuid.NewString())
 	require.NoError(t, err)
 	publication, err := p.room.LocalParticipant.PublishTrack(track, &lksdk.TrackPublicationOptions{Source: source, VideoWidth: 320, VideoHeight: 180})
