@@ -75,11 +75,11 @@ func (h schoolHarness) requestResetLink(email string) string {
 	return h.mailbox.WaitForMessage(h.t, email).Link()
 }
 
-func (h schoolHarness) openPage(link string) reply {
+func (h *harness) openPage(link string) reply {
 	return h.anonymous().get(strings.TrimPrefix(link, h.url))
 }
 
-func (h schoolHarness) submitPasswordForm(link, password, confirmation string) reply {
+func (h *harness) submitPasswordForm(link, password, confirmation string) reply {
 	form := url.Values{"password": {password}, "confirmation": {confirmation}}
 	request, err := http.NewRequestWithContext(h.t.Context(), http.MethodPost, link, strings.NewReader(form.Encode()))
 	require.NoError(h.t, err)
@@ -87,7 +87,7 @@ func (h schoolHarness) submitPasswordForm(link, password, confirmation string) r
 	return h.anonymous().send(request)
 }
 
-func (h schoolHarness) setPassword(link, password string) reply {
+func (h *harness) setPassword(link, password string) reply {
 	return h.submitPasswordForm(link, password, password)
 }
 

@@ -148,3 +148,14 @@ func TestTokenSweepDeletesOnlyExpiredLinks(t *testing.T) {
 	require.EqualValues(t, 1, h.countTableRows("password_links"))
 	h.openPage(validLink).requireOK()
 }
+
+func TestPasswordSavedPageLinksToTheConfiguredStore(t *testing.T) {
+	h := startHarness(t, map[string]string{"PLAY_STORE_URL": "https://store.example/klasno"})
+	link, _, err := h.PasswordLinks.IssueLink(t.Context(), h.createUser(api.RoleStudent, "Sofia").User)
+	require.NoError(t, err)
+
+	actual := string(h.setPassword(link, chosenPassword).body)
+
+	require.Contains(t, actual, `href="https://store.example/klasno"`)
+	require.NotContains(t, actual, "App Store")
+}

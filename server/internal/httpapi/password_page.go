@@ -13,7 +13,7 @@ import (
 	"klasno/server/internal/webpage"
 )
 
-const appHomeURL = "klasno://"
+const appHomeURL = appScheme + "/"
 
 var errPasswordMismatch = errors.New("password and confirmation differ")
 
@@ -31,6 +31,7 @@ func (h SchoolHandlers) servePasswordPage(c *gin.Context) {
 	switch {
 	case err == nil && isSubmitted:
 		status, page = http.StatusOK, newPasswordSavedPage(owner, locale)
+		page.Links = append(page.Links, listStoreLinks(h.Apps)...)
 	case err == nil:
 		status = http.StatusOK
 	case errors.Is(err, account.ErrPasswordTooShort):

@@ -9,6 +9,7 @@ import (
 	"klasno/server/internal/account"
 	"klasno/server/internal/api"
 	"klasno/server/internal/auth"
+	"klasno/server/internal/config"
 	"klasno/server/internal/lesson"
 )
 
@@ -17,6 +18,7 @@ type SchoolHandlers struct {
 	Planner          *lesson.Planner
 	Passwords        *account.Passwords
 	DeletionRequests *account.DeletionRequests
+	Apps             config.Consultation
 }
 
 func (h SchoolHandlers) CreateLesson(ctx context.Context, request CreateLessonRequestObject) (CreateLessonResponseObject, error) {
