@@ -32,7 +32,7 @@ func readRoster(path string) (roster.Roster, error) {
 	if path == "-" {
 		return roster.Parse(os.Stdin)
 	}
-	file, err := os.Open(path) //nolint:gosec // The operator names the file.
+	file, err := os.Open(path)
 	if err != nil {
 		return roster.Roster{}, err
 	}

@@ -30,6 +30,7 @@ type smtpServer struct {
 	host        string
 	address     string
 	security    transportSecurity
+	tlsConfig   *tls.Config
 	credentials *url.Userinfo
 }
 
@@ -47,6 +48,7 @@ func parseSMTPURL(rawURL string) (smtpServer, error) {
 	server := smtpServer{
 		host:        parsed.Hostname(),
 		address:     net.JoinHostPort(parsed.Hostname(), port),
+		tlsConfig:   &tls.Config{ServerName: parsed.Hostname(), MinVersion: tls.VersionTLS12},
 		credentials: parsed.User,
 	}
 	switch {
@@ -82,10 +84,9 @@ func (s smtpServer) openSession(ctx context.Context, clientName string) (*smtpSe
 		return nil, err
 	}
 
-	tlsConfig := &tls.Config{ServerName: s.host, MinVersion: tls.VersionTLS12}
 	stream := connection
 	if s.security == securityImplicitTLS {
-		stream = tls.Client(connection, tlsConfig)
+		stream = tls.Client(connection, s.tlsConfig)
 	}
 	client, err := smtp.NewClient(stream, s.host)
 	if err != nil {
@@ -95,7 +96,7 @@ func (s smtpServer) openSession(ctx context.Context, clientName string) (*smtpSe
 		return nil, fmt.Errorf("EHLO: %w", err)
 	}
 	if s.security == securityStartTLS {
-		if err := client.StartTLS(tlsConfig); err != nil {
+		if err := client.StartTLS(s.tlsConfig); err != nil {
 			return nil, fmt.Errorf("STARTTLS is required for host %s: %w", s.host, err)
 		}
 	}

@@ -61,7 +61,7 @@ type Link struct {
 
 // Href returns the URL exempted from html/template's scheme filter, which rejects the app's scheme.
 func (l Link) Href() template.URL {
-	return template.URL(l.URL) //nolint:gosec // Link.URL is built by the server from its settings.
+	return template.URL(l.URL)
 }
 
 // Form posts its fields to the page's own URL.
