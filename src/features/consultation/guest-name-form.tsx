@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
@@ -11,7 +11,7 @@ import { FormTextField } from '@/components/form-text-field';
 import { api, getErrorCode } from '@/lib/api';
 import { translateError, useTranslation } from '@/lib/i18n';
 import { useIsOnline } from '@/lib/network';
-import { endGuestSession, startGuestSession, useSession } from '@/lib/session';
+import { startGuestSession, useSession } from '@/lib/session';
 import { createTextSchema } from '@/lib/validation';
 
 const nameSchema = object({
@@ -42,9 +42,6 @@ export function GuestNameForm({ token, onLinkInvalid }: GuestNameFormProps): Rea
   useEffect(() => {
     if (guest && guest === data) router.push(`/call/${guest.consultationId}?kind=consultation`);
   }, [guest, data]);
-
-  // Coming back from the Lobby with the system's back button ends the guest's session.
-  useFocusEffect(endGuestSession);
 
   return (
     <Card className="gap-4 p-4">

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -20,6 +20,7 @@ import { Text } from '@/components/text';
 import { api, getErrorCode, type Schema } from '@/lib/api';
 import { translateError, useTranslation } from '@/lib/i18n';
 import { returnHome } from '@/lib/navigation';
+import { endGuestSession } from '@/lib/session';
 import { formatDayTime, useServerNowMs } from '@/lib/time';
 
 import { GuestNameForm } from './guest-name-form';
@@ -39,6 +40,9 @@ export function InvitationScreen(): ReactNode {
     gcTime: 0,
     meta: { persist: false },
   });
+
+  // Coming back from the Lobby with the system's back button ends the guest's session.
+  useFocusEffect(endGuestSession);
 
   function renderContent(): ReactNode {
     if (getErrorCode(error) === 'link_invalid') {

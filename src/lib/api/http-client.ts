@@ -85,8 +85,10 @@ httpClient.interceptors.response.use(undefined, async (error: unknown) => {
   if (!isAxiosError(error) || error.code === AxiosError.ERR_CANCELED) throw error;
 
   const config: RetriableConfig | undefined = error.config;
-  const isRefreshable = config && requiresToken(config) && !useSession.getState().guest;
-  if (error.response?.status !== 401 || !isRefreshable || config.isRetry) throw toApiError(error);
+  if (error.response?.status !== 401 || !config || !requiresToken(config)) throw toApiError(error);
+  // A guest's token cannot be renewed: the link was redeemed again or replaced.
+  if (useSession.getState().guest) throw new ApiError('link_invalid', 'the guest session is revoked');
+  if (config.isRetry) throw toApiError(error);
 
   await refreshAccessToken();
   const retryConfig: RetriableConfig = { ...config, isRetry: true };
