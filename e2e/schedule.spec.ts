@@ -65,3 +65,24 @@ test('the saved schedule opens while the server is unreachable', async ({ school
 
   await expect(client.page.getByText(lesson.title)).toBeVisible();
 });
+
+test('choosing Ukrainian in Profile translates the other screens without a restart', async ({
+  school,
+  openClient,
+}) => {
+  const { students } = await school.createClassroom({ studentCount: 1 });
+  const { page } = await openClient(students[0]);
+  await expect(page.getByRole('button', { name: 'Join' })).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('radio', { name: 'Українська' }).click();
+
+  await expect(page.getByRole('button', { name: 'Вийти' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Записи' }).click();
+  await expect(page.getByText('Записів поки немає')).toBeVisible();
+  await page.getByRole('tab', { name: 'Розклад' }).click();
+  await expect(page.getByRole('button', { name: 'Приєднатися' })).toBeVisible();
+  await expect
+    .poll(() => school.request(students[0], 'GET', '/me'))
+    .toMatchObject({ locale: 'uk' });
+});
