@@ -274,7 +274,8 @@ export class MediaSession {
     else if (state.selfView !== previous.selfView) void this.call.reconcile();
   }
 
-  private async reconcile(): Promise<void> {
+  /** Resolves when the devices match the current state. */
+  async reconcile(): Promise<void> {
     await Promise.all([this.camera.reconcile(), this.audio.reconcile(), this.call.reconcile()]);
   }
 }

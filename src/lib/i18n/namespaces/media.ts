@@ -21,7 +21,7 @@ export const media = defineNamespace({
     backgrounds: {
       none: 'None',
       blur: 'Blur',
-      library: 'Library',
+      library: 'Books',
       classroom: 'Class',
       mountains: 'Peaks',
       space: 'Space',
