@@ -18,12 +18,17 @@ export interface CallDetails {
 }
 
 export async function fetchCallDetails(kind: CallKind, id: string): Promise<CallDetails> {
+  if (kind === 'consultation') {
+    const consultation = await api.get('/consultations/{id}', { path: { id } });
+    return { ...consultation, kind, title: null, opensUntil: consultation.expiresAt };
+  }
   const lesson = await api.get('/lessons/{id}', { path: { id } });
   return { ...lesson, kind, host: lesson.teacher, opensUntil: lesson.endsAt };
 }
 
 export async function openCall(kind: CallKind, id: string): Promise<void> {
-  await api.post('/lessons/{id}/open', { path: { id } });
+  if (kind === 'consultation') await api.post('/consultations/{id}/open', { path: { id } });
+  else await api.post('/lessons/{id}/open', { path: { id } });
 }
 
 const STATUS_ORDER: Record<CallStatus, number> = { scheduled: 0, live: 1, ended: 2, cancelled: 2 };

@@ -14,7 +14,7 @@ const APPEARANCES = {
   ended: { icon: 'checkmark-done', iconColor: 'success' },
   cancelled: { icon: 'close-circle-outline', iconColor: 'error' },
   notHeld: { icon: 'time-outline', iconColor: 'warning' },
-  notEnrolled: { icon: 'lock-closed-outline', iconColor: 'warning' },
+  refused: { icon: 'lock-closed-outline', iconColor: 'warning' },
 } as const;
 
 export type ClosedReason = keyof typeof APPEARANCES;

@@ -5,7 +5,7 @@ import { ErrorState } from '@/components/error-state';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { Skeleton } from '@/components/skeleton';
-import { getErrorCode } from '@/lib/api';
+import { type ApiErrorCode, getErrorCode } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { returnHome } from '@/lib/navigation';
 import { formatTimeRange, useServerNowMs } from '@/lib/time';
@@ -16,6 +16,7 @@ import { type Admission, OpenLobby } from './open-lobby';
 import { useCallDetails } from './use-call-details';
 
 const CLOCK_INTERVAL_MS = 5000;
+const REFUSAL_CODES: ApiErrorCode[] = ['not_enrolled', 'link_invalid'];
 
 interface LobbyScreenProps {
   roomId: string;
@@ -28,7 +29,7 @@ function findClosedReason(
   error: Error | null,
   nowMs: number,
 ): ClosedReason | null {
-  if (!details) return getErrorCode(error) === 'not_enrolled' ? 'notEnrolled' : null;
+  if (!details) return REFUSAL_CODES.includes(getErrorCode(error)) ? 'refused' : null;
   if (details.status === 'scheduled') {
     return nowMs > Date.parse(details.opensUntil) ? 'notHeld' : null;
   }

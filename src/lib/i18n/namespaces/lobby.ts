@@ -55,7 +55,7 @@ export const lobby = defineNamespace({
           title: 'The lesson was not held',
           message: 'Its time has passed and it was not opened.',
         },
-        notEnrolled: {
+        refused: {
           title: 'You are not enrolled',
           message: 'This lesson is for another class. If that is a mistake, tell your teacher.',
         },
@@ -77,9 +77,9 @@ export const lobby = defineNamespace({
           title: 'The consultation was not held',
           message: 'Contact the school to choose another time.',
         },
-        notEnrolled: {
-          title: 'You are not invited',
-          message: 'This consultation is for someone else.',
+        refused: {
+          title: 'This link is no longer valid',
+          message: 'Ask the school for a new invitation.',
         },
       },
     },
@@ -138,7 +138,7 @@ export const lobby = defineNamespace({
         ended: { title: 'Урок завершено', message: 'Наступні уроки є в розкладі.' },
         cancelled: { title: 'Урок скасовано', message: 'Наступні уроки є в розкладі.' },
         notHeld: { title: 'Урок не відбувся', message: 'Час минув, а урок так і не відкрили.' },
-        notEnrolled: {
+        refused: {
           title: 'Вас не записано на цей урок',
           message: 'Це урок іншого класу. Якщо це помилка, скажіть учителю.',
         },
@@ -165,9 +165,9 @@ export const lobby = defineNamespace({
           title: 'Консультація не відбулася',
           message: 'Зв’яжіться зі школою, щоб обрати інший час.',
         },
-        notEnrolled: {
-          title: 'Вас не запрошено',
-          message: 'Ця консультація призначена для іншої людини.',
+        refused: {
+          title: 'Це посилання більше не діє',
+          message: 'Попросіть у школи нове запрошення.',
         },
       },
     },
@@ -226,7 +226,7 @@ export const lobby = defineNamespace({
         ended: { title: 'Урок завершён', message: 'Следующие уроки есть в расписании.' },
         cancelled: { title: 'Урок отменён', message: 'Следующие уроки есть в расписании.' },
         notHeld: { title: 'Урок не состоялся', message: 'Время прошло, а урок так и не открыли.' },
-        notEnrolled: {
+        refused: {
           title: 'Вы не записаны на этот урок',
           message: 'Это урок другого класса. Если это ошибка, скажите учителю.',
         },
@@ -253,9 +253,9 @@ export const lobby = defineNamespace({
           title: 'Консультация не состоялась',
           message: 'Свяжитесь со школой, чтобы выбрать другое время.',
         },
-        notEnrolled: {
-          title: 'Вы не приглашены',
-          message: 'Эта консультация назначена другому человеку.',
+        refused: {
+          title: 'Эта ссылка больше не действует',
+          message: 'Попросите у школы новое приглашение.',
         },
       },
     },
