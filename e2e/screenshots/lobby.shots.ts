@@ -59,7 +59,9 @@ test('loading and not enrolled', async ({ school, openClient }) => {
   const client = await openClient(await school.createUser());
   let releaseRequests = () => {};
   const release = new Promise<void>((resolve) => (releaseRequests = resolve));
-  await client.page.route(`**/lessons/${lesson.id}`, (route) => release.then(() => route.continue()));
+  await client.page.route(`**/lessons/${lesson.id}`, (route) =>
+    release.then(() => route.continue()),
+  );
 
   await client.navigate(`/call/${lesson.id}`);
   await client.capture('loading');

@@ -11,8 +11,10 @@ import {
 import { Platform } from 'react-native';
 import notifee, { AndroidForegroundServiceType } from 'react-native-notify-kit';
 
-const { FOREGROUND_SERVICE_TYPE_MEDIA_PLAYBACK: PLAYBACK, FOREGROUND_SERVICE_TYPE_MICROPHONE: MICROPHONE } =
-  AndroidForegroundServiceType;
+const {
+  FOREGROUND_SERVICE_TYPE_MEDIA_PLAYBACK: PLAYBACK,
+  FOREGROUND_SERVICE_TYPE_MICROPHONE: MICROPHONE,
+} = AndroidForegroundServiceType;
 
 function listSessionEvents() {
   return phone.audioLog.filter((entry) => entry.startsWith('session'));

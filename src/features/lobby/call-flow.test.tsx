@@ -4,7 +4,14 @@ import { AppState, type AppStateStatus, Text } from 'react-native';
 import type { CaptureDevice } from '@/lib/adapters/media';
 import { ApiError, type Schema } from '@/lib/api';
 import { createFakeMediaAdapter } from '@/lib/media/testing/fake-media-adapter';
-import { buildLesson, buildUser, fakeServer, getTimestampIn, renderWithProviders, signInAs } from '@/testing';
+import {
+  buildLesson,
+  buildUser,
+  fakeServer,
+  getTimestampIn,
+  renderWithProviders,
+  signInAs,
+} from '@/testing';
 
 import { CallFlow } from './call-flow';
 import { POLL_INTERVAL_MS } from './use-call-details';

@@ -60,7 +60,7 @@ export function JoinButtons({ details, isOpening, onJoin }: JoinButtonsProps): R
       {(isCameraDenied || isMicDenied) && (
         <Button
           variant={canSendNothing ? 'primary' : 'secondary'}
-          testID={canSendNothing ? "lobby-join" : undefined}
+          testID={canSendNothing ? 'lobby-join' : undefined}
           icon="headset-outline"
           label={t('lobby.joinAsListener')}
           disabled={disabled}

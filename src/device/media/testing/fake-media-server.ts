@@ -27,7 +27,9 @@ class SignalSocket {
   constructor(url: string) {
     this.token = new URL(url).searchParams.get('access_token');
     mediaServer.sockets.push(this);
-    setTimeout(() => (mediaServer.isAccepting(this) ? this.accept() : this.close(ABNORMAL_CLOSURE)));
+    setTimeout(() =>
+      mediaServer.isAccepting(this) ? this.accept() : this.close(ABNORMAL_CLOSURE),
+    );
   }
 
   addEventListener(): void {}
@@ -49,7 +51,9 @@ class SignalSocket {
       this.publications.set(sid, { source, isMuted: muted });
       this.reply({ case: 'trackPublished', value: { cid, track: { sid, type, source, muted } } });
     } else if (message.case === 'mute') {
-      Object.assign(this.publications.get(message.value.sid) ?? {}, { isMuted: message.value.muted });
+      Object.assign(this.publications.get(message.value.sid) ?? {}, {
+        isMuted: message.value.muted,
+      });
     }
   }
 

@@ -49,6 +49,9 @@ function storeConfiguration(configuration: object): void {
   phone.audioConfiguration = configuration;
 }
 
+// The WebRTC library logs every call, through a reference that it takes when it loads.
+jest.spyOn(console, 'log').mockImplementation(() => undefined);
+
 // React Native defines this, and the SDK detects its platform by it.
 Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' } });
 
@@ -116,7 +119,9 @@ jest.mock('expo-file-system', () => ({
 }));
 
 jest.mock('expo-asset', () => ({
-  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///preset.png' }) }) },
+  Asset: {
+    fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///preset.png' }) }),
+  },
 }));
 
 jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));

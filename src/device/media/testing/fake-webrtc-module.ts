@@ -95,7 +95,12 @@ export const webRtcMethods = {
     senders.push({ id, peerConnectionId, track: webRtc.tracks.find((t) => t.id === trackId) });
     checkOutput();
     const endpoint = { id, peerConnectionId, rtpParameters: RTP_PARAMETERS };
-    const transceiver = { ...endpoint, direction: init.direction, sender: endpoint, receiver: endpoint };
+    const transceiver = {
+      ...endpoint,
+      direction: init.direction,
+      sender: endpoint,
+      receiver: endpoint,
+    };
     return { transceiverOrder: nextId, transceiver };
   },
   peerConnectionRemoveTrack(_: number, senderId: string) {

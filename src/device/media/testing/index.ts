@@ -18,8 +18,7 @@ export async function waitUntil(assertion: () => void): Promise<void> {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  // The WebRTC library logs every call, and these tests cause warnings on purpose.
-  jest.spyOn(console, 'log').mockImplementation(() => undefined);
+  // These tests cause warnings on purpose.
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   phone.reset();
   mediaServer.reset();
