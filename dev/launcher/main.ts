@@ -28,17 +28,24 @@ async function buildPrograms(): Promise<void> {
   ]);
 }
 
-async function seedDatabase(backend: Backend): Promise<void> {
-  const { exitCode, stderr } = await runCommand(getProgramPath('seed'), ['-clips', clipDirectory], {
-    environment: backend.serverEnvironment,
-  });
+/** Returns a consultation's guest link. */
+async function seedDatabase(backend: Backend): Promise<URL> {
+  const { exitCode, stdout, stderr } = await runCommand(
+    getProgramPath('seed'),
+    ['-clips', clipDirectory],
+    {
+      environment: backend.serverEnvironment,
+    },
+  );
   if (exitCode !== 0) throw new Error(stderr.trim());
+  return new URL(stdout);
 }
 
-function printAddresses(backend: Backend, settings: LauncherSettings): void {
+function printAddresses(backend: Backend, settings: LauncherSettings, guestLink: URL): void {
+  const previewUrl = `http://localhost:${settings.expoPort}`;
   const appLine = settings.isPhone
     ? `Phone         open the development build and scan the code below`
-    : `App           http://localhost:${settings.expoPort}`;
+    : `App           ${previewUrl}`;
   console.log(`
   ${appLine}
   API           ${backend.apiUrl}
@@ -46,6 +53,7 @@ function printAddresses(backend: Backend, settings: LauncherSettings): void {
   Logs          ${path.relative(rootDirectory, logDirectory)}
   Test logins   student@klasno.test, teacher@klasno.test, mentor@klasno.test
   Password      klasno-dev
+  Guest link    ${settings.isPhone ? guestLink.href : previewUrl + guestLink.pathname}
 
   Ctrl-C stops everything.
 `);
@@ -92,7 +100,7 @@ async function main(): Promise<number> {
     logDirectory,
     serverEnvironment: { TOKEN_SECRET: settings.tokenSecret },
   });
-  await seedDatabase(backend);
+  const guestLink = await seedDatabase(backend);
   setInterval(() => seedDatabase(backend).catch(console.error), RESEED_INTERVAL_MS);
   await backend.start();
   if (settings.hasSimulator) {
@@ -103,7 +111,7 @@ async function main(): Promise<number> {
       logDirectory,
     }).start();
   }
-  printAddresses(backend, settings);
+  printAddresses(backend, settings, guestLink);
   return runExpo(backend, settings);
 }
 

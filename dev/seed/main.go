@@ -1,5 +1,6 @@
 // Command seed migrates the database at DATABASE_URL and fills it with a development school. A
-// later run keeps all data and only adds lessons, so that the schedule stays current.
+// later run keeps all data and only adds lessons, so that the schedule stays current. It prints a
+// consultation's guest link that is valid now.
 package main
 
 import (
@@ -43,6 +44,8 @@ type School struct {
 	PastLessons, UpcomingLessons []Lesson
 }
 
+type seedStep func(context.Context, *School) error
+
 func main() {
 	clipDirectory := flag.String("clips", "public/clips", "directory of the rendered portrait clips")
 	flag.Parse()
@@ -74,18 +77,21 @@ func run(ctx context.Context, clipDirectory string) error {
 	}
 	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		school := newSchool(tx, settings, clipDirectory)
-		if isSeeded {
-			return seedLessons(ctx, school)
+		steps := []seedStep{seedLessons}
+		if !isSeeded {
+			steps = []seedStep{seedPeople, seedLessons, seedRecordings, seedHomework, seedConsultations, markSeeded}
 		}
-		for _, seed := range []func(context.Context, *School) error{
-			seedPeople, seedLessons, seedRecordings, seedHomework, seedConsultations,
-		} {
+		for _, seed := range append(steps, printGuestLink) {
 			if err := seed(ctx, school); err != nil {
 				return err
 			}
 		}
-		return tx.Exec("CREATE TABLE " + markerTable + " ()").Error
+		return nil
 	})
+}
+
+func markSeeded(_ context.Context, school *School) error {
+	return school.DB.Exec("CREATE TABLE " + markerTable + " ()").Error
 }
 
 func newSchool(db *gorm.DB, settings *config.Config, clipDirectory string) *School {
