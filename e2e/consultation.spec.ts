@@ -43,7 +43,11 @@ test('a link opened three hours after the start is no longer valid', async ({
   openClient,
   mailbox,
 }) => {
-  const { id, guestEmail } = await createConsultation(school, await school.createUser({ role: 'teacher' }), 0);
+  const { id, guestEmail } = await createConsultation(
+    school,
+    await school.createUser({ role: 'teacher' }),
+    0,
+  );
   const link = await readInvitationLink(mailbox, guestEmail);
   await moveConsultation(school, id, '-3 hours');
 
@@ -57,7 +61,11 @@ test('a guest who has just installed the app pastes the link on Sign-in', async 
   openClient,
   mailbox,
 }) => {
-  const { guestEmail } = await createConsultation(school, await school.createUser({ role: 'mentor' }), 10);
+  const { guestEmail } = await createConsultation(
+    school,
+    await school.createUser({ role: 'mentor' }),
+    10,
+  );
   const link = await readInvitationLink(mailbox, guestEmail);
   const guest = await openClient(null);
 

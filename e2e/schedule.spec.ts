@@ -13,7 +13,9 @@ test('a student signs in, lands on Schedule and signs out', async ({ school, ope
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByText('Welcome to Klasno')).toBeVisible();
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(lesson.title);
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain(lesson.title);
 });
 
 test('a student sees the teacher create, edit and cancel a weekly lesson', async ({
@@ -23,7 +25,10 @@ test('a student sees the teacher create, edit and cancel a weekly lesson', async
   const teacher = await school.createUser({ role: 'teacher' });
   const student = await school.createUser();
   const schoolClass = await school.createClass({ students: [student] });
-  const [{ page }, { page: studentPage }] = await Promise.all([openClient(teacher), openClient(student)]);
+  const [{ page }, { page: studentPage }] = await Promise.all([
+    openClient(teacher),
+    openClient(student),
+  ]);
   await expect(studentPage.getByText('No lessons scheduled')).toBeVisible();
 
   await page.getByRole('button', { name: 'Create' }).click();
@@ -44,7 +49,10 @@ test('a student sees the teacher create, edit and cancel a weekly lesson', async
 
   await page.getByRole('button', { name: 'Manage Decimals' }).click();
   await page.getByRole('button', { name: 'Cancel this and following' }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Cancel this and following' }).click();
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: 'Cancel this and following' })
+    .click();
   await expect(studentPage.getByText('Cancelled')).toBeVisible();
   const rows = await school.query(
     'SELECT title, status, count(*)::int FROM lessons WHERE teacher_id = $1 GROUP BY 1, 2',
@@ -53,7 +61,11 @@ test('a student sees the teacher create, edit and cancel a weekly lesson', async
   expect(rows).toEqual([{ title: 'Decimals', status: 'cancelled', count: 13 }]);
 });
 
-test('the saved schedule opens while the server is unreachable', async ({ school, stack, openClient }) => {
+test('the saved schedule opens while the server is unreachable', async ({
+  school,
+  stack,
+  openClient,
+}) => {
   const { students, lesson } = await school.createClassroom({ studentCount: 1 });
   const client = await openClient(students[0]);
   await expect

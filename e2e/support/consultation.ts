@@ -29,7 +29,11 @@ export async function readInvitationLink(mailbox: Mailbox, guestEmail: string): 
   return new URL(link);
 }
 
-export async function moveConsultation(school: School, id: string, interval: string): Promise<void> {
+export async function moveConsultation(
+  school: School,
+  id: string,
+  interval: string,
+): Promise<void> {
   await school.query(
     `UPDATE consultations SET starts_at = starts_at + $2::interval, ends_at = ends_at + $2::interval,
       expires_at = expires_at + $2::interval WHERE id = $1`,

@@ -50,12 +50,13 @@ function Backdrop(): ReactNode {
         start={{ x: 0.3, y: 0 }}
         end={{ x: 0.7, y: 1 }}
         style={StyleSheet.absoluteFill}
-      />
-      <Svg width={width} height={height}>
-        <Circle cx={30} cy={20} r={100} fill={violet} opacity={0.14} />
-        <Circle cx={width} cy={190} r={56} fill={blue} opacity={0.12} />
-        <Circle cx={width - 60} cy={height - 55} r={35} fill={purple} opacity={0.08} />
-      </Svg>
+      >
+        <Svg width={width} height={height}>
+          <Circle cx={30} cy={20} r={100} fill={violet} opacity={0.14} />
+          <Circle cx={width} cy={190} r={56} fill={blue} opacity={0.12} />
+          <Circle cx={width - 60} cy={height - 55} r={35} fill={purple} opacity={0.08} />
+        </Svg>
+      </LinearGradient>
     </View>
   );
 }

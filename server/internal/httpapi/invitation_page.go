@@ -66,11 +66,7 @@ func (h ConsultationHandlers) showInvitationPage(c *gin.Context) {
 
 func (h ConsultationHandlers) buildInvitationPage(invitation api.Invitation, token string, locale api.Locale) webpage.Page {
 	links := []webpage.Link{{Label: openInAppLabel.Get(locale), URL: appScheme + consultation.LinkPath + url.PathEscape(token), Primary: true}}
-	for _, store := range []webpage.Link{{Label: "App Store", URL: h.Apps.AppStoreURL}, {Label: "Google Play", URL: h.Apps.PlayStoreURL}} {
-		if store.URL != "" {
-			links = append(links, store)
-		}
-	}
+	links = append(links, listStoreLinks(h.Apps)...)
 	start := invitation.StartsAt.In(h.Consultations.TimeZone)
 	return webpage.Page{
 		Locale:     locale,

@@ -75,15 +75,17 @@ export function ProfileScreen(): ReactNode {
           {t('common.language')}
         </Text>
         <LanguagePicker />
-        <RowGroup>
-          <SwitchRow
-            icon="notifications-outline"
-            label={t('profile.reminders')}
-            description={t('profile.remindersHint')}
-            value={reminders.isPending ? reminders.variables : user.remindersEnabled}
-            onValueChange={reminders.mutate}
-          />
-        </RowGroup>
+        {user.role !== 'mentor' && (
+          <RowGroup>
+            <SwitchRow
+              icon="notifications-outline"
+              label={t('profile.reminders')}
+              description={t('profile.remindersHint')}
+              value={reminders.isPending ? reminders.variables : user.remindersEnabled}
+              onValueChange={reminders.mutate}
+            />
+          </RowGroup>
+        )}
         <RowGroup>
           <ListRow icon="log-out-outline" label={t('profile.signOut')} onPress={confirmSignOut} />
           <DeletionRequestRow requestedAt={user.deletionRequestedAt} />

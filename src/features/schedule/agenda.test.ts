@@ -12,7 +12,11 @@ function toMs(dateKey: string, time: string) {
   return Date.parse(combineDateAndTime(dateKey, time));
 }
 
-function buildEntry(dateKey: string, time: string, status: Schema<'LessonStatus'> = 'scheduled'): ScheduleEntry {
+function buildEntry(
+  dateKey: string,
+  time: string,
+  status: Schema<'LessonStatus'> = 'scheduled',
+): ScheduleEntry {
   const startsAt = combineDateAndTime(dateKey, time);
   const endsAt = new Date(Date.parse(startsAt) + 45 * 60_000).toISOString();
   return { ...buildLesson({ id: time, startsAt, endsAt, status }), kind: 'lesson' };

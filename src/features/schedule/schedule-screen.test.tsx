@@ -28,7 +28,10 @@ function renderSchedule(lessons: Schema<'Lesson'>[], user = buildUser()) {
 }
 
 function buildLessonIn(minuteCount: number) {
-  return buildLesson({ startsAt: getTimestampIn(minuteCount), endsAt: getTimestampIn(minuteCount + 45) });
+  return buildLesson({
+    startsAt: getTimestampIn(minuteCount),
+    endsAt: getTimestampIn(minuteCount + 45),
+  });
 }
 
 function findJoinButton() {
@@ -108,7 +111,11 @@ test('tells the teacher how many students are waiting', async () => {
   await screen.findByRole('button', { name: 'Open lesson' });
 
   act(() =>
-    fakeServer.emit('lesson:attendance', { roomId: 'lesson-1', waitingCount: 12, participantCount: 0 }),
+    fakeServer.emit('lesson:attendance', {
+      roomId: 'lesson-1',
+      waitingCount: 12,
+      participantCount: 0,
+    }),
   );
 
   expect(await screen.findByText('12 of 17 are already waiting')).toBeOnTheScreen();

@@ -87,7 +87,8 @@ httpClient.interceptors.response.use(undefined, async (error: unknown) => {
   const config: RetriableConfig | undefined = error.config;
   if (error.response?.status !== 401 || !config || !requiresToken(config)) throw toApiError(error);
   // A guest's token cannot be renewed: the link was redeemed again or replaced.
-  if (useSession.getState().guest) throw new ApiError('link_invalid', 'the guest session is revoked');
+  if (useSession.getState().guest)
+    throw new ApiError('link_invalid', 'the guest session is revoked');
   if (config.isRetry) throw toApiError(error);
 
   await refreshAccessToken();

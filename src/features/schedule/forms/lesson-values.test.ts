@@ -1,5 +1,10 @@
 import { addDays } from '../agenda';
-import { countWeeklyLessons, getInitialValues, lessonSchema, type LessonValues } from './lesson-values';
+import {
+  countWeeklyLessons,
+  getInitialValues,
+  lessonSchema,
+  type LessonValues,
+} from './lesson-values';
 
 function buildValues(overrides: Partial<LessonValues>): LessonValues {
   return { ...getInitialValues(), title: 'Geometry', classId: 'class-1', ...overrides };
@@ -19,7 +24,9 @@ test('rejects a lesson that would already have ended', () => {
 test.each([-1, 367])('rejects a series that ends %i days after its first lesson', (dayCount) => {
   const repeatUntil = addDays(getInitialValues().timing.dateKey, dayCount);
 
-  expect(() => lessonSchema.validateSync(buildValues({ repeatUntil }))).toThrow('invalid_repeat_end');
+  expect(() => lessonSchema.validateSync(buildValues({ repeatUntil }))).toThrow(
+    'invalid_repeat_end',
+  );
 });
 
 test('counts a lesson on the last day of a series', () => {

@@ -38,6 +38,7 @@ export const common = defineNamespace({
     },
     unreadTab: '{{label}}, new messages',
     openProfile: 'Open your profile',
+    crashTitle: 'Something went wrong',
     notFoundTitle: 'This page does not exist',
     goHome: 'Go to the start',
     tabs: {
@@ -112,6 +113,7 @@ export const common = defineNamespace({
     },
     unreadTab: '{{label}}, є нові повідомлення',
     openProfile: 'Відкрити профіль',
+    crashTitle: 'Щось пішло не так',
     notFoundTitle: 'Такої сторінки немає',
     goHome: 'На початок',
     tabs: {
@@ -186,6 +188,7 @@ export const common = defineNamespace({
     },
     unreadTab: '{{label}}, есть новые сообщения',
     openProfile: 'Открыть профиль',
+    crashTitle: 'Что-то пошло не так',
     notFoundTitle: 'Такой страницы нет',
     goHome: 'В начало',
     tabs: {

@@ -23,7 +23,7 @@ export const consultation = defineNamespace({
     cancelMessage: 'The link stops working, and the guest is told by email.',
     guestReplaced: '{{name}} used the invitation link again. The earlier session has ended.',
     entry: {
-      title: 'Consultation with {{name}}',
+      title: 'Consultation with\n{{name}}',
       name: 'Your name',
       nameHint: 'No account is needed.',
       earlyTitle: 'It is not time yet',
@@ -70,7 +70,7 @@ export const consultation = defineNamespace({
     cancelMessage: 'Посилання перестане діяти, а гість отримає про це лист.',
     guestReplaced: 'За запрошенням увійшли ще раз: {{name}}. Попередній сеанс завершено.',
     entry: {
-      title: 'Консультація: {{name}}',
+      title: 'Консультація\n{{name}}',
       name: 'Ваше ім’я',
       nameHint: 'Акаунт не потрібен.',
       earlyTitle: 'Ще зарано',
@@ -117,7 +117,7 @@ export const consultation = defineNamespace({
     cancelMessage: 'Ссылка перестанет работать, а гость получит об этом письмо.',
     guestReplaced: 'По приглашению вошли ещё раз: {{name}}. Прежний сеанс завершён.',
     entry: {
-      title: 'Консультация: {{name}}',
+      title: 'Консультация\n{{name}}',
       name: 'Ваше имя',
       nameHint: 'Аккаунт не нужен.',
       earlyTitle: 'Ещё рано',
