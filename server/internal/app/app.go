@@ -24,7 +24,6 @@ type App struct {
 	coreServices
 	schoolServices
 	recordingServices
-	stageServices
 	homeworkServices
 	consultationServices
 

@@ -31,6 +31,3 @@ func (a *App) wireStage() error {
 	a.routes = append(a.routes, realtime.NewStageRoutes(boards, polls, videos)...)
 	return nil
 }
-
-// stageServices holds what other areas use of this one.
-type stageServices struct{}

@@ -67,8 +67,9 @@ func (c *client) readPackets() {
 	for {
 		_, message, err := c.socket.ReadMessage()
 		c.mutex.Lock()
-		c.isClosed = err != nil
-		c.handlePacket(string(message))
+		if c.isClosed = err != nil; !c.isClosed {
+			c.handlePacket(string(message))
+		}
 		c.mutex.Unlock()
 		if err != nil {
 			return
