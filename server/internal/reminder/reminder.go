@@ -46,14 +46,15 @@ const claimQuery = `
 	ORDER BY starts_at`
 
 var (
-	subjectText = i18n.Text{UK: "Перший урок о %s: %s", RU: "Первый урок в %s: %s", EN: "First lesson at %s: %s"}
-	headingText = i18n.Text{UK: "Перший урок о %s", RU: "Первый урок в %s", EN: "Your first lesson is at %s"}
+	subjectText = i18n.Text{UK: "Перший урок — %s, %s", RU: "Первый урок в %s: %s", EN: "First lesson at %s: %s"}
+	headingText = i18n.Text{UK: "Перший урок —\u00A0%s", RU: "Первый урок в\u00A0%s", EN: "Your first lesson is at\u00A0%s"}
 	bodyText    = i18n.Text{
 		UK: "Приєднатися можна в застосунку Klasno за 15 хвилин до початку.",
 		RU: "Присоединиться можно в приложении Klasno за 15 минут до начала.",
 		EN: "You can join in the Klasno app from 15 minutes before the start.",
 	}
-	noteText = i18n.Text{
+	scheduleText = i18n.Text{UK: "Ваш розклад: %s, %s.", RU: "Ваше расписание: %s, %s.", EN: "Your schedule for %s, %s."}
+	noteText     = i18n.Text{
 		UK: "Нагадування можна вимкнути в застосунку, у вкладці «Профіль».",
 		RU: "Напоминания можно отключить в приложении, во вкладке «Профиль».",
 		EN: "You can turn these reminders off in the app’s Profile tab.",
@@ -116,16 +117,18 @@ func (s *Service) newMessage(lessons []attendance) mail.Message {
 	first := lessons[0]
 	locale, start := first.Locale, first.StartsAt.In(s.location)
 	message := mail.Message{
-		To:         first.Email,
-		UserID:     &first.UserID,
-		NotAfter:   start.Add(-minLeadTime),
-		IsBulk:     true,
-		Locale:     locale,
-		Subject:    subjectText.Format(locale, i18n.FormatTime(start), first.Title),
-		Heading:    headingText.Format(locale, i18n.FormatTime(start)),
-		Paragraphs: []string{bodyText.Get(locale)},
-		Details:    []mail.Detail{{Label: i18n.FormatZone(start, locale), Value: i18n.FormatDate(start, locale)}},
-		Note:       noteText.Get(locale),
+		To:       first.Email,
+		UserID:   &first.UserID,
+		NotAfter: start.Add(-minLeadTime),
+		IsBulk:   true,
+		Locale:   locale,
+		Subject:  subjectText.Format(locale, i18n.FormatTime(start), first.Title),
+		Heading:  headingText.Format(locale, i18n.FormatTime(start)),
+		Paragraphs: []string{
+			bodyText.Get(locale),
+			scheduleText.Format(locale, i18n.FormatDate(start, locale), i18n.FormatZone(start, locale)),
+		},
+		Note: noteText.Get(locale),
 	}
 	for _, lesson := range lessons {
 		message.Details = append(message.Details,
