@@ -149,3 +149,34 @@ func TestSharedVideoURLIsNeverFetchedByTheServer(t *testing.T) {
 	f.startVideo(fileServer.URL + "/sun.mp4")
 	require.NotNil(t, f.clients[0].receiveVideo())
 }
+
+func (f *lessonFixture) shareRecording(recordingID uuid.UUID) reply {
+	return f.host.emit("video:start", api.VideoStartCommand{RoomID: f.ID, VideoID: uuid.New(), RecordingID: &recordingID})
+}
+
+func TestSharedVideoGivesStudentsAPlayableURLForARecording(t *testing.T) {
+	h := startHarness(t)
+	f := h.startLesson(1)
+	f.shareRecording(h.createReadyRecording(f).ID).requireOK()
+
+	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, f.clients[0].receiveVideo().Source, nil)
+	require.NoError(t, err)
+	assert.Equal(t, storedVideoContent, string(h.anonymous().send(request).requireOK().body))
+}
+
+func TestSharedVideoRefusesARecordingOfAnotherClass(t *testing.T) {
+	h := startHarness(t)
+	f := h.startLesson(0)
+
+	f.shareRecording(h.createReadyRecording(h.createLesson(1)).ID).requireCode(api.ErrorCodeNotFound)
+}
+
+func TestSharedVideoOfADeletedRecordingDoesNotBlockAJoin(t *testing.T) {
+	h := startHarness(t)
+	f := h.startLesson(0)
+	stored := h.createReadyRecording(f)
+	f.shareRecording(stored.ID).requireOK()
+	require.NoError(t, h.DB.Delete(&stored).Error)
+
+	assert.Nil(t, f.joinLate().snapshot.Video)
+}
