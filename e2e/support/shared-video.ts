@@ -22,7 +22,18 @@ let video: Buffer | undefined;
 function renderVideo(): Buffer {
   const directory = mkdtempSync(path.join(tmpdir(), 'klasno-video-'));
   const file = path.join(directory, 'orbit.webm');
-  const codec = ['-c:v', 'libvpx', '-deadline', 'realtime', '-cpu-used', '8', '-threads', '1', '-g', '4'];
+  const codec = [
+    '-c:v',
+    'libvpx',
+    '-deadline',
+    'realtime',
+    '-cpu-used',
+    '8',
+    '-threads',
+    '1',
+    '-g',
+    '4',
+  ];
   execFileSync('ffmpeg', ['-v', 'error', '-filter_complex', ORBIT_FILTER, ...codec, file]);
   const bytes = readFileSync(file);
   rmSync(directory, { recursive: true });
