@@ -46,18 +46,20 @@ test('a student downloads the attachment of new homework under its Cyrillic name
   school,
   openClient,
 }) => {
-  const { teacher, students } = await school.createClassroom({ studentCount: 1 });
+  const teacher = await school.createUser({ role: 'teacher' });
+  const student = await school.createUser();
+  const { name: className } = await school.createClass({ students: [student] });
   const expected = buildFile("Їжак і м'яч.pdf");
   const [{ page: teacherPage }, { page: studentPage }] = await Promise.all([
     openClient(teacher, { path: '/homework' }),
-    openClient(students[0], { path: '/homework' }),
+    openClient(student, { path: '/homework' }),
   ]);
   await expect(studentPage.getByText('No homework yet')).toBeVisible();
 
   await teacherPage.getByRole('button', { name: 'Assign', exact: true }).click();
   await teacherPage.getByRole('textbox', { name: 'Title' }).fill('Reading');
   await teacherPage.getByRole('button', { name: /^Class/ }).click();
-  await teacherPage.getByRole('radio', { name: /7-A/ }).click();
+  await teacherPage.getByRole('radio', { name: className }).click();
   await pickFiles(teacherPage, [expected]);
   await expect(teacherPage.getByRole('button', { name: `Open ${expected.name}` })).toBeVisible();
   await teacherPage.getByRole('button', { name: 'Assign to the class' }).click();

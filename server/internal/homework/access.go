@@ -13,19 +13,16 @@ import (
 )
 
 // visibleHomeworkSQL selects the ID of each homework that @viewer may see, with repetitions: their
-// own, and that assigned to them or to a student whom they mentor. Submitted work stays visible
-// after its student leaves the class.
+// own, that of their classes and of their mentees' classes, and any that they submitted before
+// leaving its class.
 const visibleHomeworkSQL = `
 	SELECT id FROM homework WHERE author_id = @viewer
 	UNION ALL
-	SELECT homework.id FROM users
-	JOIN class_members ON class_members.user_id = users.id
-	JOIN homework USING (class_id)
-	WHERE users.id = @viewer OR users.mentor_id = @viewer
+	SELECT id FROM homework WHERE class_id IN (
+		SELECT class_id FROM class_members JOIN users ON users.id = user_id
+		WHERE users.id = @viewer OR users.mentor_id = @viewer)
 	UNION ALL
-	SELECT homework_id FROM users
-	JOIN submissions ON student_id = users.id AND status <> 'draft'
-	WHERE users.id = @viewer OR users.mentor_id = @viewer
+	SELECT homework_id FROM submissions WHERE student_id = @viewer AND status <> 'draft'
 `
 
 // assignedStudentsSQL selects the active students of homework h: its class, and former members

@@ -69,7 +69,7 @@ export function storeMessage(message: Message): void {
   // A request that is in flight may predate the message, and its reply would overwrite it.
   if (state?.fetchStatus === 'fetching' || state?.status === 'error') {
     void queryClient
-      .cancelQueries({ queryKey }, { revert: false })
+      .cancelQueries({ queryKey })
       .then(() => queryClient.invalidateQueries({ queryKey }));
   }
   refreshThreads();
