@@ -100,6 +100,37 @@ test('a teacher grades the version resubmitted during the review, and the studen
   await expect(studentPage.getByText('Good correction.')).toBeVisible();
 });
 
+test('saving a grade opens the next unreviewed answer', async ({ school, openClient }) => {
+  const classroom = await school.createClassroom({ studentCount: 2 });
+  const homework = await assignHomework(school, classroom);
+  const first = await submitAnswer(school, classroom.students[0], homework, 'First answer');
+  await submitAnswer(school, classroom.students[1], homework, 'Second answer');
+  const { page } = await openClient(classroom.teacher, { path: `/submissions/${first.id}` });
+
+  await page.getByRole('textbox', { name: 'Grade' }).fill('10');
+  await page.getByRole('button', { name: 'Save and open the next' }).click();
+
+  await expect(page.getByText('Second answer')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Grade' })).toBeEmpty();
+  await expect(page.getByRole('button', { name: 'Save grade' })).toBeVisible();
+});
+
+test('the author renames homework and then deletes it', async ({ school, openClient }) => {
+  const classroom = await school.createClassroom({ studentCount: 1 });
+  await assignHomework(school, classroom, { dueInHours: -5 });
+  const { page } = await openClient(classroom.teacher, { path: '/homework' });
+  await page.getByRole('button', { name: 'Right triangles' }).click();
+
+  await page.getByRole('button', { name: 'Edit homework' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Acute triangles');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'Acute triangles' })).toBeVisible();
+  await page.getByRole('button', { name: 'Delete homework' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(page.getByText('No homework yet')).toBeVisible();
+});
+
 test('completes a slow upload that outlasts the request timeout', async ({
   school,
   openClient,

@@ -60,3 +60,21 @@ test('a mentor reads and answers a student from the thread list', async ({
 
   await expect(student.page.getByText('Hi, how can I help?')).toBeVisible();
 });
+
+test('loads earlier messages when scrolled to the top', async ({ school, openClient }) => {
+  const { id, mentor, student } = await createThread(school);
+  // The API's rate limit would make 60 messages take 25 seconds.
+  await school.query(
+    `INSERT INTO chat_messages (id, thread_id, client_id, sender_id, sender_name, text, sent_at)
+     SELECT gen_random_uuid(), $1, gen_random_uuid(), $2, $3, 'Message ' || number, now()
+     FROM generate_series(1, 60) number`,
+    [id, mentor.id, mentor.displayName],
+  );
+  const { page } = await openClient(student, { path: '/mentor' });
+  await expect(page.getByText('Message 60', { exact: true })).toBeVisible();
+
+  await expect(async () => {
+    await page.getByTestId('message').last().scrollIntoViewIfNeeded();
+    await expect(page.getByText('Message 1', { exact: true })).toBeVisible({ timeout: 500 });
+  }).toPass({ timeout: 60_000 });
+});

@@ -5,6 +5,7 @@ import type { Schema } from '../harness/schema';
 import type { School, TestUser } from '../harness/school';
 
 export interface TestThread {
+  id: string;
   mentor: TestUser;
   student: TestUser;
   post: (sender: TestUser, text: string) => Promise<Schema<'ChatMessage'>>;
@@ -15,8 +16,10 @@ export async function createThread(school: School, existingMentor?: TestUser): P
   const mentor = existingMentor ?? (await school.createUser({ role: 'mentor' }));
   const student = await school.createUser({ mentorId: mentor.id });
   const list = await school.request<Schema<'MentorThreadList'>>(student, 'GET', '/mentor-threads');
-  const path = `/mentor-threads/${list.threads[0].id}/messages`;
+  const { id } = list.threads[0];
+  const path = `/mentor-threads/${id}/messages`;
   return {
+    id,
     mentor,
     student,
     post: (sender, text) => school.request(sender, 'POST', path, { clientId: randomUUID(), text }),

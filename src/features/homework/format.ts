@@ -28,8 +28,9 @@ function formatInlineTime(time: string): string {
 }
 
 export function formatDeadline(dueAt: string): string {
-  const key = isPast(dueAt) ? 'homework.wasDue' : 'homework.due';
-  return translate(key, { time: formatInlineTime(dueAt) });
+  if (!isPast(dueAt)) return translate('homework.due', { time: formatInlineTime(dueAt) });
+  const time = formatRelativeDay(dueAt) ? formatInlineTime(dueAt) : formatDate(dueAt);
+  return translate('homework.wasDue', { time });
 }
 
 export function formatSent(submission: { submittedAt?: string; isLate: boolean }): string {

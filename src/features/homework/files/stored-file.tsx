@@ -56,7 +56,7 @@ export function StoredFile({ file, hasPreview = false, action }: StoredFileProps
           aria-hidden
           tabIndex={-1}
           onPress={openFile}
-          className="mt-2 h-48 overflow-hidden rounded-xl bg-well active:opacity-80"
+          className="mb-1 mt-2 h-56 overflow-hidden rounded-xl bg-well active:opacity-80"
         >
           <Image source={uri} alt="" contentPosition="top" transition={150} className="flex-1" />
         </Pressable>

@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -114,24 +113,18 @@ export function HomeworkForm({ id, defaultValues, saved }: HomeworkFormProps): R
         valueTitle={saved?.lessonTitle}
         onChange={(value) => setField('lessonId', value)}
       />
-      <View className="flex-row gap-3">
-        <View className="flex-[3]">
-          <DateField
-            label={t('homework.form.dueDate')}
-            value={dueDate}
-            minDate={toDateKey(getServerNowMs())}
-            onChange={(value) => setField('dueDate', value)}
-          />
-        </View>
-        <View className="flex-[2]">
-          <TimeField
-            label={t('homework.form.dueTime')}
-            value={dueTime}
-            error={translateFieldError(formState.errors.dueTime)}
-            onChange={(value) => setField('dueTime', value)}
-          />
-        </View>
-      </View>
+      <DateField
+        label={t('homework.form.dueDate')}
+        value={dueDate}
+        minDate={toDateKey(getServerNowMs())}
+        onChange={(value) => setField('dueDate', value)}
+      />
+      <TimeField
+        label={t('homework.form.dueTime')}
+        value={dueTime}
+        error={translateFieldError(formState.errors.dueTime)}
+        onChange={(value) => setField('dueTime', value)}
+      />
       <FormTextField
         control={control}
         name="body"
