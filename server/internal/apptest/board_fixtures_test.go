@@ -2,7 +2,6 @@ package apptest
 
 import (
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -58,7 +57,6 @@ type boardCopy struct {
 // loadPage applies the next page, and reports whether more follow.
 func (b *boardCopy) loadPage(c *client) (hasMore bool) {
 	c.h.t.Helper()
-	c.h.clock.Advance(50 * time.Millisecond) // one token of the rate limit
 	command := api.BoardSyncCommand{RoomID: c.snapshot.RoomID, SpaceID: c.snapshot.SpaceID, AfterRevision: b.revision}
 	changes := decode[api.BoardChanges](c.emit("board:sync", command).requireOK())
 	b.strokes = append(slices.DeleteFunc(b.strokes, func(stroke api.BoardStroke) bool {

@@ -6,7 +6,11 @@ import (
 	"klasno/server/internal/room/sharedvideo"
 )
 
-var drawingRateLimit = RateLimit{Burst: 40, PerSecond: 20}
+var (
+	drawingRateLimit = RateLimit{Burst: 40, PerSecond: 20}
+	// boardSyncRateLimit lets a late joiner load every page of the largest board without a pause.
+	boardSyncRateLimit = RateLimit{Burst: 400, PerSecond: 20}
+)
 
 // NewStageRoutes routes the board, polls and the shared video.
 func NewStageRoutes(boards *board.Service, polls *poll.Service, videos *sharedvideo.Service) []Route {
@@ -16,7 +20,7 @@ func NewStageRoutes(boards *board.Service, polls *poll.Service, videos *sharedvi
 		NewCommand("board:erase", drawingRateLimit, boards.EraseStrokes),
 		NewCommand("board:clear", defaultRateLimit, boards.Clear),
 		NewCommand("board:open", defaultRateLimit, boards.SetOpen),
-		NewQuery("board:sync", drawingRateLimit, boards.ListChanges),
+		NewQuery("board:sync", boardSyncRateLimit, boards.ListChanges),
 		NewCommand("poll:open", defaultRateLimit, polls.Open),
 		NewQuery("poll:vote", defaultRateLimit, polls.CastVote),
 		NewCommand("poll:close", defaultRateLimit, polls.Close),
