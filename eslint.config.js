@@ -41,7 +41,7 @@ const featureZones = listSubdirectories('src/features').map((feature) => ({
 const roomModuleZones = listSubdirectories('src/features/room').map((roomModule) => ({
   target: `./src/features/room/${roomModule}`,
   from: './src/features/room',
-  except: [`./${roomModule}`, './presence'],
+  except: [...new Set([`./${roomModule}`, './presence'])],
   message: 'A room module imports only itself and presence.',
 }));
 

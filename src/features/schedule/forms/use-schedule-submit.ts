@@ -19,7 +19,7 @@ export function useScheduleSubmit<Values, Saved extends { startsAt: string }>({
   isDirty,
   saveValues,
   describeSuccess,
-}: SubmitOptions<Values, Saved>): UseMutationResult<Saved, Error, Values> {
+}: SubmitOptions<Values, Saved>): UseMutationResult<Saved, unknown, Values> {
   const allowLeave = useDiscardGuard(isDirty);
   return useMutation({
     mutationFn: saveValues,
