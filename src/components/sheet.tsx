@@ -22,6 +22,8 @@ interface SheetProps {
   /** Called when the user dismisses the sheet; not when `isOpen` becomes false. */
   onClose: () => void;
   title: string;
+  /** Replaces the visible title, which remains the dialog's label. */
+  headerLeft?: ReactNode;
   /** Replaces the close button. */
   headerRight?: ReactNode;
   children: ReactNode;
@@ -35,6 +37,7 @@ export function Sheet({
   isOpen,
   onClose,
   title,
+  headerLeft,
   headerRight,
   children,
   footer,
@@ -71,9 +74,13 @@ export function Sheet({
 
   const header = (
     <View className="min-h-touch flex-row items-center gap-3">
-      <Text variant="title" role="heading" className="flex-1">
-        {title}
-      </Text>
+      <View className="flex-1">
+        {headerLeft ?? (
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+        )}
+      </View>
       {headerRight ?? (
         <IconButton
           icon="close"
