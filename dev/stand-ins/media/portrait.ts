@@ -49,6 +49,8 @@ export async function loadPortrait(): Promise<Portrait> {
   const svg = new DOMParser().parseFromString(await response.text(), 'image/svg+xml');
   const [wall, furniture, ...person] = svg.documentElement.children;
   furniture.removeAttribute('style');
+  // Closer to the person, the furniture shows the background choice in a narrow tile too.
+  furniture.setAttribute('transform', 'translate(66 0) scale(0.56 1)');
   return {
     room: await renderLayer(wall.outerHTML + furniture.outerHTML),
     person: await renderLayer(person.map((shape) => shape.outerHTML).join('')),

@@ -80,11 +80,11 @@ function Option({ label, isSelected, onPress, icon, picture }: OptionProps): Rea
       onPress={onPress}
       className="items-center gap-0.5 active:opacity-70"
     >
-      <View className={`rounded-2xl border-2 p-0.5 ${ringClass}`}>
+      <View aria-hidden className={`rounded-2xl border-2 p-0.5 ${ringClass}`}>
         <View className="h-[52px] w-[60px] items-center justify-center overflow-hidden rounded-xl bg-control">
           {icon && <Icon name={icon} size={22} />}
           {picture !== undefined && (
-            <Image source={picture} alt="" style={StyleSheet.absoluteFill} />
+            <Image source={picture} style={StyleSheet.absoluteFill} />
           )}
         </View>
       </View>

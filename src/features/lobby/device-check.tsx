@@ -54,9 +54,9 @@ function CameraPreview({ onOpenSettings }: { onOpenSettings: () => void }): Reac
   const buttonProps = { variant: isCameraOn ? 'overlay' : 'filled', size: CONTROL_SIZE } as const;
 
   return (
-    <View className="min-h-52 grow overflow-hidden rounded-card bg-card">
+    <View className="min-h-44 grow overflow-hidden rounded-card bg-card">
       <View className="grow items-center justify-center gap-2 pt-4">
-        <OwnAvatar size={80} />
+        <OwnAvatar size={72} />
         {!isCameraOn && <Text variant="secondary">{t('lobby.cameraOff')}</Text>}
       </View>
       <SelfView />
