@@ -10,6 +10,7 @@ import (
 	"github.com/livekit/protocol/livekit"
 	lksdk "github.com/livekit/server-sdk-go/v2"
 	"github.com/pion/interceptor"
+	"github.com/pion/interceptor/pkg/nack"
 	"github.com/pion/rtcp"
 	"github.com/pion/webrtc/v4"
 	"github.com/stretchr/testify/require"
@@ -27,9 +28,11 @@ const srtpSequenceOffset = 1000
 // so a loaded machine does not disturb them. The returned function leaves the room earlier.
 func Publish(t testing.TB, access api.MediaAccess, senders ...Sender) (disconnect func()) {
 	t.Helper()
+	retransmitter, err := nack.NewResponderInterceptor()
+	require.NoError(t, err)
 	room, err := lksdk.ConnectToRoomWithToken(access.URL, access.Token, nil,
 		lksdk.WithAutoSubscribe(false), lksdk.WithDisableRegionDiscovery(), lksdk.WithConnectTimeout(time.Minute),
-		lksdk.WithInterceptors([]interceptor.Factory{}))
+		lksdk.WithInterceptors([]interceptor.Factory{retransmitter}))
 	require.NoError(t, err)
 	t.Cleanup(room.Disconnect)
 
@@ -41,7 +44,7 @@ func Publish(t testing.TB, access api.MediaAccess, senders ...Sender) (disconnec
 	startedAt := time.Now()
 	for index, sender := range senders {
 		track := publishTrack(t, room, sender.Kind)
-		for _, item := range sender.listDeliveries(startedAt, rand.New(rand.NewPCG(1, uint64(index)))) {
+		for _, item := range sender.listDeliveries(startedAt, 0, rand.New(rand.NewPCG(1, uint64(index)))) {
 			schedule = append(schedule, scheduledDelivery{item, track})
 		}
 	}

@@ -22,7 +22,7 @@ const (
 	senderReportInterval = time.Second
 	// firstReportLead puts each report after that second's pulse, so the first pulse precedes all.
 	firstReportLead     = 200 * time.Millisecond
-	maxJitter           = 50 * time.Millisecond
+	simulatedJitter     = 50 * time.Millisecond
 	retransmissionDelay = 350 * time.Millisecond
 	maxPacketSize       = 1100
 )
@@ -33,8 +33,8 @@ type Span struct {
 	Frames   [][]byte
 }
 
-// Sender simulates one track and the network between it and the recorder, in virtual time. Packets
-// always have jitter, which reorders them, and sequence numbers and timestamps wrap around early.
+// Sender simulates one track and the network between it and the recorder, in virtual time. Its
+// sequence numbers and timestamps wrap around early.
 type Sender struct {
 	SourceID string
 	Kind     segment.Kind
@@ -61,6 +61,7 @@ type delivery struct {
 }
 
 // CaptureSenders passes the senders' packets through a capture of the given duration in directory.
+// It adds jitter, which reorders them.
 func CaptureSenders(t testing.TB, directory string, duration time.Duration, senders ...Sender) {
 	t.Helper()
 	target, err := capture.Create(directory)
@@ -69,7 +70,7 @@ func CaptureSenders(t testing.TB, directory string, duration time.Duration, send
 	for index, sender := range senders {
 		track, err := target.OpenTrack(sender.SourceID, sender.Kind)
 		require.NoError(t, err)
-		for _, item := range sender.listDeliveries(origin, rand.New(rand.NewPCG(1, uint64(index)))) {
+		for _, item := range sender.listDeliveries(origin, simulatedJitter, rand.New(rand.NewPCG(1, uint64(index)))) {
 			if item.report != nil {
 				track.WriteSenderReport(item.report, item.arrival)
 			} else {
@@ -80,7 +81,7 @@ func CaptureSenders(t testing.TB, directory string, duration time.Duration, send
 	require.NoError(t, target.Close(duration))
 }
 
-func (s Sender) listDeliveries(origin time.Time, random *rand.Rand) []delivery {
+func (s Sender) listDeliveries(origin time.Time, maxJitter time.Duration, random *rand.Rand) []delivery {
 	frameDuration, payloader := audioFrameDuration, rtp.Payloader(&codecs.OpusPayloader{})
 	if s.Kind == segment.KindVideo {
 		frameDuration, payloader = time.Second/time.Duration(cmp.Or(s.VideoFrameRate, flashFrameRate)), &codecs.VP8Payloader{}
@@ -104,7 +105,7 @@ func (s Sender) listDeliveries(origin time.Time, random *rand.Rand) []delivery {
 			for index, payload := range payloads {
 				sequenceNumber++
 				header := rtp.Header{Version: 2, SequenceNumber: sequenceNumber, Timestamp: timestamp, Marker: index == len(payloads)-1}
-				if delay, isDelivered := s.drawDelay(random); isDelivered {
+				if delay, isDelivered := s.drawDelay(maxJitter, random); isDelivered {
 					deliveries = append(deliveries, delivery{arrival: sentAt + delay, packet: &rtp.Packet{Header: header, Payload: payload}})
 				}
 			}
@@ -114,8 +115,8 @@ func (s Sender) listDeliveries(origin time.Time, random *rand.Rand) []delivery {
 	return deliveries
 }
 
-func (s Sender) drawDelay(random *rand.Rand) (time.Duration, bool) {
-	delay := s.Delay + time.Duration(random.Int64N(int64(maxJitter)))
+func (s Sender) drawDelay(maxJitter time.Duration, random *rand.Rand) (time.Duration, bool) {
+	delay := s.Delay + time.Duration(random.Int64N(int64(maxJitter)+1))
 	if random.Float64() >= s.LossRate {
 		return delay, true
 	}
