@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,8 +13,9 @@ import { formatDay, formatDuration } from '@/lib/time';
 import { getWatchedFraction } from './progress';
 import { StatusChip } from './status-chip';
 
-interface RecordingProps {
+interface RecordingCardProps {
   recording: Schema<'Recording'>;
+  onOpen: (id: string) => void;
 }
 
 const STATUS_ICONS = {
@@ -34,7 +34,7 @@ function describeState(recording: Schema<'Recording'>, t: Translate): string {
   return `${duration}, ${progress}`;
 }
 
-function Thumbnail({ recording }: RecordingProps): ReactNode {
+function Thumbnail({ recording }: { recording: Schema<'Recording'> }): ReactNode {
   const watchedFraction = getWatchedFraction(recording);
   return (
     <View className="h-[76px] w-[124px] items-center justify-center overflow-hidden rounded-xl bg-card">
@@ -47,7 +47,7 @@ function Thumbnail({ recording }: RecordingProps): ReactNode {
             recyclingKey={recording.id}
             style={StyleSheet.absoluteFill}
             contentFit="cover"
-            alt=""
+            accessibilityLabel={recording.title}
           />
           <View className="absolute bottom-2 right-1.5 flex-row items-center gap-0.5 rounded-chip bg-black/75 px-1.5 py-px">
             {watchedFraction === 1 && <Icon name="checkmark" size={12} color="success" />}
@@ -64,21 +64,24 @@ function Thumbnail({ recording }: RecordingProps): ReactNode {
   );
 }
 
-export const RecordingCard = memo(function RecordingCard({ recording }: RecordingProps): ReactNode {
+/** A student has one class, and a teacher knows their own name. */
+function getSubtitle({ teacher, className }: Schema<'Recording'>, viewer: Schema<'User'>): string {
+  if (viewer.role === 'student') return teacher.displayName;
+  return viewer.id === teacher.id ? className : `${className} · ${teacher.displayName}`;
+}
+
+export const RecordingCard = memo(function RecordingCard({
+  recording,
+  onOpen,
+}: RecordingCardProps): ReactNode {
   const t = useTranslation();
-  const user = useCurrentUser();
-  const subtitle =
-    user.role === 'student'
-      ? recording.teacher.displayName
-      : user.id === recording.teacher.id
-        ? recording.className
-        : `${recording.className} · ${recording.teacher.displayName}`;
+  const subtitle = getSubtitle(recording, useCurrentUser());
   const day = formatDay(recording.createdAt);
   return (
     <Card
       className="mb-2.5 flex-row items-center gap-3 p-2.5"
       accessibilityLabel={[recording.title, subtitle, day, describeState(recording, t)].join(', ')}
-      onPress={() => router.push(`/recordings/${recording.id}`)}
+      onPress={() => onOpen(recording.id)}
     >
       <Thumbnail recording={recording} />
       <View className="flex-1 items-start gap-0.5">

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 import { SectionList, View } from 'react-native';
 
@@ -20,6 +21,10 @@ import { RecordingCard } from './recording-card';
 import { groupIntoSections } from './sections';
 
 const SECTION_REFRESH_INTERVAL_MS = 60_000;
+
+function openRecording(id: string): void {
+  router.push(`/recordings/${id}`);
+}
 
 function ListSkeleton(): ReactNode {
   const t = useTranslation();
@@ -78,11 +83,11 @@ export function RecordingsScreen(): ReactNode {
       testID="recording-list"
       sections={sections}
       keyExtractor={(recording) => recording.id}
-      renderItem={({ item }) => <RecordingCard recording={item} />}
+      renderItem={({ item }) => <RecordingCard recording={item} onOpen={openRecording} />}
       renderSectionHeader={({ section }) => <SectionHeader title={section.key} />}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 16, paddingBottom }}
-      ListHeaderComponent={query.data ? <OfflineBanner className="mb-2" /> : null}
+      ListHeaderComponent={query.data ? <OfflineBanner className="mt-2" /> : null}
       ListEmptyComponent={<>{renderPlaceholder()}</>}
       ListFooterComponent={<>{renderFooter()}</>}
       onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}

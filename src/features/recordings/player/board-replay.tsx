@@ -39,11 +39,11 @@ export function BoardReplay({ strokes, positionSec, onSeek }: BoardReplayProps):
   const nextStrokeSec = visibleStrokes.length ? undefined : findNextStroke(strokes, positionSec);
 
   return (
-    <View className="flex-1" testID="board-replay">
+    <View className="flex-1 overflow-hidden rounded-card bg-board" testID="board-replay">
       {canvas}
       {visibleStrokes.length === 0 && (
         <View className="absolute inset-0 items-center justify-center gap-2">
-          <Text variant="secondary" color="sheet" className="max-w-32 text-center">
+          <Text variant="secondary" color="sheet" className="px-4 text-center">
             {t('recordings.board.empty')}
           </Text>
           {nextStrokeSec !== undefined && (

@@ -1,23 +1,39 @@
 import { type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type ViewStyle } from 'react-native';
 
-import { OfflineBanner } from '@/components/offline-banner';
-import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
+import { OfflineBanner } from '@/components/offline-banner';
 import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
 import { usePlayback, VideoSurface } from '@/components/video-player';
 import type { Schema } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 
 import { useRecordingBoard } from '../queries';
 import { BoardReplay } from './board-replay';
+import { MoreRecordings } from './more-recordings';
 import { PlayerControls } from './player-controls';
 import { RecordingHeader } from './recording-header';
+import { RetryNotice } from './retry-notice';
 import { useFullScreen } from './use-full-screen';
 import { useWatchProgress } from './use-watch-progress';
 
 const WIDE_ASPECT_RATIO = 16 / 9;
+
+// Both layouts have the same element tree, because remounting the video view restarts it.
+const PAGE_CLASSES = {
+  root: 'flex-1 gap-2 px-4 pb-3 pt-1',
+  videoColumn: 'shrink gap-2',
+  video: 'overflow-hidden rounded-card',
+  controls: 'rounded-card border border-line bg-card',
+  board: 'min-h-40 flex-1',
+};
+const FULL_SCREEN_CLASSES: typeof PAGE_CLASSES = {
+  root: 'flex-1 flex-row bg-black',
+  videoColumn: 'flex-[2]',
+  video: 'overflow-hidden',
+  controls: 'absolute inset-x-3 bottom-3 rounded-card bg-black/75',
+  board: 'm-2 flex-1',
+};
 
 interface RecordingPlayerProps {
   recording: Schema<'Recording'>;
@@ -27,17 +43,6 @@ interface RecordingPlayerProps {
   onReload: (positionSec: number) => void;
 }
 
-function RetryNotice({ message, onRetry }: { message: string; onRetry: () => void }): ReactNode {
-  const t = useTranslation();
-  return (
-    <View role="alert" className="items-center justify-center gap-3 p-4">
-      <Text className="text-center">{message}</Text>
-      <Button label={t('common.retry')} variant="secondary" size="small" onPress={onRetry} />
-    </View>
-  );
-}
-
-/** Every layout keeps the same element tree, because remounting the video view restarts it. */
 export function RecordingPlayer(props: RecordingPlayerProps): ReactNode {
   const { recording, aspectRatio = WIDE_ASPECT_RATIO, startSec, onReload } = props;
   const t = useTranslation();
@@ -51,31 +56,36 @@ export function RecordingPlayer(props: RecordingPlayerProps): ReactNode {
 
   const strokes = board.data?.strokes ?? [];
   const hasBoard = strokes.length > 0;
+  const isWide = aspectRatio > 1;
+  const hasFailed = playback.status === 'error';
   const canAutoHide = playback.isPlaying && scrubSec === undefined;
-  const fullScreen = useFullScreen(hasBoard || aspectRatio > 1, canAutoHide);
+  const fullScreen = useFullScreen({
+    isAvailable: !hasFailed,
+    isLandscape: hasBoard || isWide,
+    canAutoHide,
+  });
+  const isPage = !fullScreen.isActive;
+  const classes = isPage ? PAGE_CLASSES : FULL_SCREEN_CLASSES;
 
-  const videoLayout = fullScreen.isActive
-    ? { flex: 3 }
-    : isBoardEnlarged
-      ? ({ height: 72, aspectRatio: WIDE_ASPECT_RATIO, alignSelf: 'center' } as const)
-      : ({
-          width: '100%',
-          flexShrink: 1,
-          aspectRatio: hasBoard ? WIDE_ASPECT_RATIO : aspectRatio,
-        } as const);
+  function getVideoStyle(): ViewStyle {
+    if (!isPage) return { flex: 1 };
+    if (isBoardEnlarged) return { width: 128, height: 72, alignSelf: 'center' };
+    return {
+      width: '100%',
+      flexShrink: 1,
+      aspectRatio: hasBoard ? WIDE_ASPECT_RATIO : aspectRatio,
+    };
+  }
 
   return (
-    <Screen variant={fullScreen.isActive ? 'flat' : 'gradient'}>
-      {!fullScreen.isActive && <RecordingHeader recording={recording} />}
-      <View className={`flex-1 gap-2 ${fullScreen.isActive ? 'flex-row' : 'px-4 pb-3'}`}>
-        {!fullScreen.isActive && <OfflineBanner />}
-        <View className={fullScreen.isActive ? 'flex-[3]' : 'shrink gap-2'}>
-          <View
-            className={`overflow-hidden ${fullScreen.isActive ? '' : 'rounded-card'}`}
-            style={videoLayout}
-          >
+    <Screen variant={isPage ? 'gradient' : 'flat'}>
+      {isPage && <RecordingHeader recording={recording} />}
+      <View className={classes.root}>
+        {isPage && <OfflineBanner />}
+        <View className={classes.videoColumn}>
+          <View className={classes.video} style={getVideoStyle()}>
             <VideoSurface playback={playback} />
-            {fullScreen.isActive && canAutoHide && (
+            {!isPage && canAutoHide && (
               <Pressable
                 role="button"
                 aria-label={t(
@@ -89,11 +99,8 @@ export function RecordingPlayer(props: RecordingPlayerProps): ReactNode {
             )}
           </View>
           {fullScreen.areControlsVisible && (
-            <View
-              className={`rounded-card border border-line ${fullScreen.isActive ? 'absolute inset-x-3 bottom-3 bg-black/75' : 'bg-card'}`}
-              onTouchStart={fullScreen.keepControls}
-            >
-              {playback.status === 'error' ? (
+            <View className={classes.controls} onTouchStart={fullScreen.keepControls}>
+              {hasFailed ? (
                 <RetryNotice
                   message={t('recordings.player.failed')}
                   onRetry={() => onReload(playback.positionSec || startSec)}
@@ -111,14 +118,14 @@ export function RecordingPlayer(props: RecordingPlayerProps): ReactNode {
           )}
         </View>
         {hasBoard && (
-          <View className={fullScreen.isActive ? 'flex-[1.5] py-2 pr-2' : 'min-h-40 flex-1'}>
+          <View className={classes.board}>
             <BoardReplay
               strokes={strokes}
               positionSec={scrubSec ?? playback.positionSec}
               onSeek={playback.seekTo}
             />
-            {!fullScreen.isActive && (
-              <View className="absolute right-0 top-0">
+            {isPage && (
+              <View className="absolute right-1.5 top-1.5">
                 <IconButton
                   icon={isBoardEnlarged ? 'chevron-down' : 'chevron-up'}
                   variant="overlay"
@@ -131,11 +138,14 @@ export function RecordingPlayer(props: RecordingPlayerProps): ReactNode {
             )}
           </View>
         )}
-        {board.isError && !fullScreen.isActive && (
+        {isPage && board.isError && (
           <RetryNotice
             message={t('recordings.board.failed')}
             onRetry={() => void board.refetch()}
           />
+        )}
+        {isPage && board.isSuccess && !hasBoard && isWide && (
+          <MoreRecordings currentId={recording.id} />
         )}
       </View>
     </Screen>

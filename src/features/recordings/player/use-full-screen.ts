@@ -5,6 +5,13 @@ import { useLandscapeLock } from '@/components/video-player';
 
 const CONTROLS_TIMEOUT_MS = 4000;
 
+interface FullScreenOptions {
+  isAvailable: boolean;
+  isLandscape: boolean;
+  /** Lets the controls hide, by a tap or after a timeout. */
+  canAutoHide: boolean;
+}
+
 interface FullScreen {
   isActive: boolean;
   /** Always true outside full screen. */
@@ -15,16 +22,21 @@ interface FullScreen {
   keepControls: () => void;
 }
 
-/** Android's back button leaves full screen. The controls hide by themselves while `canAutoHide`. */
-export function useFullScreen(isLandscape: boolean, canAutoHide: boolean): FullScreen {
-  const [isActive, setIsActive] = useState(false);
+/** Android's back button leaves full screen. */
+export function useFullScreen({
+  isAvailable,
+  isLandscape,
+  canAutoHide,
+}: FullScreenOptions): FullScreen {
+  const [isRequested, setIsRequested] = useState(false);
+  const isActive = isRequested && isAvailable;
   const [controls, setControls] = useState({ isVisible: true });
   useLandscapeLock(isActive && isLandscape);
 
   useEffect(() => {
     if (!isActive) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIsActive(false);
+      setIsRequested(false);
       return true;
     });
     return () => subscription.remove();
@@ -40,7 +52,7 @@ export function useFullScreen(isLandscape: boolean, canAutoHide: boolean): FullS
     isActive,
     areControlsVisible: !isActive || !canAutoHide || controls.isVisible,
     toggle: () => {
-      setIsActive(!isActive);
+      setIsRequested(!isActive);
       setControls({ isVisible: true });
     },
     toggleControls: () => setControls({ isVisible: !controls.isVisible }),

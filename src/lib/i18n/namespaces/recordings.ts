@@ -3,6 +3,7 @@ import { defineNamespace } from '../define-namespace';
 export const recordings = defineNamespace({
   en: {
     title: 'Recording',
+    more: 'More recordings',
     thisWeek: 'This week',
     lastWeek: 'Last week',
     emptyTitle: 'No recordings yet',
@@ -68,6 +69,7 @@ export const recordings = defineNamespace({
   },
   uk: {
     title: 'Запис',
+    more: 'Інші записи',
     thisWeek: 'Цього тижня',
     lastWeek: 'Минулого тижня',
     emptyTitle: 'Записів поки немає',
@@ -137,6 +139,7 @@ export const recordings = defineNamespace({
   },
   ru: {
     title: 'Запись',
+    more: 'Другие записи',
     thisWeek: 'На этой неделе',
     lastWeek: 'На прошлой неделе',
     emptyTitle: 'Записей пока нет',
