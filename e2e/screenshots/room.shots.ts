@@ -10,6 +10,8 @@ import {
   sendPeerMessage,
 } from '../support/room';
 
+// For states that a change of size would reset.
+const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const LONG_NAME = 'Anastasiia-Oleksandra Kvitka-Osnovianenko-Nechui-Levytska Jr';
 
 test('a student in class', async ({ school, openClient, connectSocket, publishVideo }) => {
@@ -47,7 +49,8 @@ test('a student in class', async ({ school, openClient, connectSocket, publishVi
   await getButton(student, 'Close').click();
 
   await student.page.getByTestId('page-indicator').click();
-  await student.capture('second-page');
+  await expect(student.page.getByText(/is speaking/)).toBeVisible();
+  await student.capture('second-page', { viewports: [DEFAULT_VIEWPORT] });
   await student.page.getByTestId('tools-button').click();
   await student.capture('student-tools');
   await getButton(student, 'Camera and sound').click();
@@ -79,6 +82,13 @@ test('the teacher', async ({ school, openClient, connectSocket, publishVideo }) 
   await peers[0].send('hand', { roomId, isRaised: true });
   await peers[2].send('hand', { roomId, isRaised: true });
   await host.capture('people');
+  await getButton(host, `Actions for ${students[2].displayName}`).click();
+  await host.capture('person-actions');
+  await getButton(host, 'Remove from lesson').click();
+  await getButton(host, 'Remove').click();
+  await getButton(host, 'Lower all').click();
+  await host.capture('people-removed');
+  await peers[0].send('hand', { roomId, isRaised: true });
   await closeSheet(host);
   await host.capture('host-grid');
 
@@ -95,8 +105,11 @@ test('the teacher', async ({ school, openClient, connectSocket, publishVideo }) 
   await expect(member).toBeVisible();
   await host.capture('groups-preview');
   await dragMemberOver(host, member, host.page.getByTestId('group-2'));
-  await host.capture('groups-drag', { viewports: [{ width: 390, height: 844 }] });
+  await host.capture('groups-drag', { viewports: [DEFAULT_VIEWPORT] });
   await host.page.mouse.up();
+  await member.click();
+  await host.capture('groups-move');
+  await getButton(host, /^Group 1/).click();
   await getButton(host, 'Start groups').click();
   await expect(host.page.getByRole('dialog')).toHaveCount(0);
   await host.capture('groups-overview');
@@ -154,4 +167,53 @@ test('small rooms and interruptions', async ({ school, openClient, connectSocket
   await joinPeers(connectSocket, lesson, [students[0]]);
   await expect(student.page.getByText('You joined on another device')).toBeVisible();
   await student.capture('replaced');
+});
+
+test('an overrunning lesson of 30', async ({ school, openClient, connectSocket }) => {
+  const { teacher, students, lesson } = await school.createClassroom({
+    studentCount: 29,
+    status: 'live',
+    startsInMinutes: -71,
+  });
+  await joinPeers(connectSocket, lesson, students);
+  const host = await openClient(teacher);
+  await host.joinLesson(lesson);
+  await expect(host.page.getByText(/ends automatically/)).toBeVisible();
+  await host.capture('automatic-end');
+});
+
+test('an absent teacher and a lost connection', async ({
+  school,
+  openClient,
+  connectSocket,
+  stack,
+}) => {
+  const { teacher, students, lesson } = await school.createClassroom({
+    studentCount: 1,
+    status: 'live',
+  });
+  const [host] = await joinPeers(connectSocket, lesson, [teacher]);
+  const student = await openClient(students[0], {
+    hasNetworkProxy: true,
+    beforeLoad: (context) => context.clock.install(),
+  });
+  await student.joinLesson(lesson, { camera: true });
+  await host.send('room:leave', { roomId: lesson.id });
+  await student.capture('teacher-away');
+
+  await stack.server.kill();
+  await student.capture('socket-reconnecting');
+  await school.query(
+    "UPDATE rooms SET host_away_since = now() - interval '3 minutes' WHERE id = $1",
+    [lesson.id],
+  );
+  await stack.server.start();
+  await expect(getButton(student, 'Camera locked')).toBeVisible();
+  await student.capture('teacher-absent');
+
+  await student.cutNetwork();
+  await expect(student.page.getByText('Continue with audio only')).toBeVisible();
+  await student.context.clock.fastForward(61_000);
+  await expect(student.page.getByText('The connection was lost')).toBeVisible();
+  await student.capture('connection-lost');
 });

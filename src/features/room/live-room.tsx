@@ -11,8 +11,8 @@ import {
   AutoEndNotice,
   HostAbsentNotice,
   LeaveSheet,
-  MediaReconnectingOverlay,
-  SocketReconnectingNotice,
+  ReconnectingOverlay,
+  ReconnectingNotice,
   useBackButton,
 } from './connection';
 import {
@@ -26,7 +26,7 @@ import { HandBadge, HandButton } from './hands';
 import { LocksSheet, LocksShortcut } from './moderation';
 import { PeopleSheet } from './people-sheet';
 import { PollSheet, PollShortcut } from './polls';
-import { useLayoutStore } from './presence';
+import { useIsPanelOpen, useLayoutStore } from './presence';
 import { ReactionButton, ReactionPicker } from './reactions';
 import { RoomHeader } from './room-header';
 import { RoomStage } from './room-stage';
@@ -60,8 +60,10 @@ function Shortcuts(): ReactElement {
 }
 
 function ControlBar(): ReactElement {
+  // Under the chat the bar keeps its height but has no controls for a screen reader to find.
+  if (useIsPanelOpen('chat')) return <View className="mb-2 h-[66px]" />;
   return (
-    <View className="mx-3 mb-2 flex-row justify-between gap-1 rounded-bar border border-line bg-control-bar p-2">
+    <View className="mx-3 mb-2 h-[66px] flex-row items-center justify-between gap-1 rounded-bar border border-line bg-control-bar px-2">
       <MicrophoneButton />
       <CameraButton />
       <HandButton />
@@ -82,13 +84,13 @@ export function LiveRoom({ onExit, ...reconnecting }: LiveRoomProps): ReactEleme
     <View className="flex-1" testID="room-screen">
       <Screen variant="flat">
         {!isFullScreen && <RoomHeader onExit={onExit} />}
-        <SocketReconnectingNotice {...reconnecting} />
+        <ReconnectingNotice {...reconnecting} />
         <AutoEndNotice />
         <HostAbsentNotice />
         {!isFullScreen && <Shortcuts />}
         <View className="flex-1">
           <RoomStage />
-          <MediaReconnectingOverlay {...reconnecting} />
+          <ReconnectingOverlay {...reconnecting} />
           <ReactionPicker />
         </View>
         {!isFullScreen && <ControlBar />}

@@ -13,6 +13,7 @@ import {
   closePanel,
   isPresent,
   openPanel,
+  ToolButton,
   useIsHost,
   useIsPanelOpen,
   usePresenceStore,
@@ -37,6 +38,13 @@ export function PeopleButton(): ReactElement {
       <Icon name="people" />
       <Text weight="semibold">{presentCount}</Text>
     </Pressable>
+  );
+}
+
+export function PeopleTool(): ReactElement {
+  const t = useTranslation();
+  return (
+    <ToolButton icon="people-circle" label={t('people.tool')} onPress={() => openPanel('people')} />
   );
 }
 

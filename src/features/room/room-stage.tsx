@@ -38,7 +38,11 @@ export function RoomStage(): ReactElement {
         </View>
       )}
       {!isFullScreen && (
-        <View className={stage === 'board' ? 'h-[104px]' : 'min-h-[88px] flex-1'}>
+        <View
+          className={
+            stage === 'board' ? 'h-[18%] max-h-[132px] min-h-[100px]' : 'min-h-[88px] flex-1'
+          }
+        >
           <TileGrid Badge={HandBadge} />
           {stage === 'video' && <ReactionOverlay />}
         </View>

@@ -8,8 +8,9 @@ import { useTranslation } from '@/lib/i18n';
 import { BoardTool } from './board';
 import { GroupsTool } from './breakout';
 import { EndRoomButton } from './connection';
-import { DataSaverRow, DevicesRow, IncomingVideoRow } from './devices';
+import { DataSaverRow, DevicesRow, FlipCameraTool, IncomingVideoRow } from './devices';
 import { LocksRow, MuteAllTool } from './moderation';
+import { PeopleTool } from './people-sheet';
 import { PollTool } from './polls';
 import {
   closePanel,
@@ -50,6 +51,8 @@ export function ToolsSheet(): ReactElement {
         <SharedVideoTool />
         {isModerator && <MuteAllTool />}
         <RecordingTool />
+        {!isHost && <PeopleTool />}
+        {!isHost && <FlipCameraTool />}
       </View>
       <RowGroup>
         {isModerator && <LocksRow />}

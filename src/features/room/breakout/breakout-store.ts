@@ -55,7 +55,7 @@ function applySnapshot(snapshot: RoomSnapshot): void {
   }
   if (previousSpaceId !== null && previousSpaceId !== snapshot.spaceId) {
     closePanel('groups');
-    announceMove(snapshot);
+    if (snapshot.selfId !== snapshot.host.id) announceMove(snapshot);
   }
 }
 

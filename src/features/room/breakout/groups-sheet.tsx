@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '@/components/button';
@@ -49,6 +50,13 @@ function selectStudentIds({ participants }: PresenceState): string[] {
     .map(({ id }) => id);
 }
 
+/** A draft is kept between openings of the sheet only while it has exactly the present students. */
+function isDraftCurrent(): boolean {
+  const assignedIds = useBreakoutStore.getState().draft?.flat();
+  const studentIds = selectStudentIds(usePresenceStore.getState());
+  return shallow(new Set(assignedIds), new Set(studentIds));
+}
+
 function DragHint(): ReactElement {
   const t = useTranslation();
   return (
@@ -84,7 +92,7 @@ function PreviewSheet({ isOpen, Badge }: SheetVariantProps): ReactElement {
   );
 
   useEffect(() => {
-    if (isOpen && hasEnoughStudents && !useBreakoutStore.getState().draft) void shuffleGroups();
+    if (isOpen && hasEnoughStudents && !isDraftCurrent()) void shuffleGroups();
   }, [isOpen, hasEnoughStudents]);
 
   async function startGroups(): Promise<void> {

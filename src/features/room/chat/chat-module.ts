@@ -1,13 +1,32 @@
-import type { RoomModule } from '../presence';
+import { registerSignOutHandler } from '@/lib/session';
+
+import type { RoomModule, RoomSnapshot } from '../presence';
 import { flushOutbox } from './chat-commands';
-import { mergeMessages, removeMessage, replaceMessages, useChatStore } from './chat-store';
+import {
+  clearChat,
+  mergeMessages,
+  removeMessage,
+  replaceMessages,
+  suspendChat,
+  useChatStore,
+} from './chat-store';
+
+registerSignOutHandler({ clearData: clearChat });
+
+function applySnapshot({ roomId, selfId, spaceId, chat }: RoomSnapshot): void {
+  const ownerKey = `${roomId}/${selfId}`;
+  if (useChatStore.getState().ownerKey !== ownerKey) {
+    useChatStore.setState({ ...useChatStore.getInitialState(), ownerKey });
+  }
+  replaceMessages(spaceId, chat);
+}
 
 export const chatModule: RoomModule = {
-  applySnapshot: ({ spaceId, chat }) => replaceMessages(spaceId, chat),
+  applySnapshot,
   events: {
     'chat:message': (message) => mergeMessages([message]),
     'chat:delete': ({ messageId }) => removeMessage(messageId),
   },
   flushQueue: () => void flushOutbox(),
-  reset: () => useChatStore.setState(useChatStore.getInitialState()),
+  reset: suspendChat,
 };

@@ -14,6 +14,8 @@ export interface UnsentMessage {
 }
 
 interface ChatState {
+  /** Identifies the room and the user that `outbox` and `draft` belong to. */
+  ownerKey: string;
   spaceId: string;
   /** The stored messages of the current space, by sequence. */
   messages: ChatMessage[];
@@ -25,6 +27,7 @@ interface ChatState {
 }
 
 export const useChatStore = create<ChatState>(() => ({
+  ownerKey: '',
   spaceId: '',
   messages: [],
   hasEarlier: false,
@@ -33,6 +36,18 @@ export const useChatStore = create<ChatState>(() => ({
   readSequenceBySpaceId: {},
   draft: '',
 }));
+
+export function clearChat(): void {
+  useChatStore.setState(useChatStore.getInitialState());
+}
+
+/** Drops the stored messages and keeps what the user typed, in case they return to this room. */
+export function suspendChat(): void {
+  useChatStore.setState(({ outbox }) => ({
+    messages: [],
+    outbox: outbox.map((message) => ({ ...message, status: 'failed' })),
+  }));
+}
 
 function excludeStored(outbox: UnsentMessage[], stored: ChatMessage[]): UnsentMessage[] {
   return outbox.filter(({ clientId }) => !stored.some((message) => message.clientId === clientId));

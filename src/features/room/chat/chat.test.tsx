@@ -3,7 +3,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ApiError } from '@/lib/api';
 import { fakeServer } from '@/testing';
 
-import { buildMessage, buildModeration, buildSnapshot, ROOM_ID, SOFIA } from '../testing/fixtures';
+import {
+  buildMessage,
+  buildModeration,
+  buildSnapshot,
+  MAKSYM,
+  ROOM_ID,
+  SOFIA,
+} from '../testing/fixtures';
 import {
   emitEvent,
   getCommands,
@@ -104,6 +111,19 @@ describe('sending', () => {
     await openChat();
     await sendText(text);
     expect(getCommands('chat:message')).toHaveLength(expectedCount);
+  });
+
+  it.each([
+    ['keeps an unsent message for the same user', SOFIA, 1],
+    ['hides an unsent message from another user', MAKSYM, 0],
+  ])('%s who enters the room again', async (_name, user, expectedCount) => {
+    await openChat();
+    await setSocketConnected(false);
+    await sendText('Hello');
+    screen.unmount();
+    await setSocketConnected(true);
+    await openChat({ selfId: user.id });
+    expect(screen.queryAllByText('Hello')).toHaveLength(expectedCount);
   });
 
   it('keeps the draft through a lock', async () => {

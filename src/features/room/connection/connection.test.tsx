@@ -4,7 +4,7 @@ import { BackHandler } from 'react-native';
 import { ApiError, type ApiErrorCode } from '@/lib/api';
 import { fakeServer, getTimestampIn } from '@/testing';
 
-import { JOIN_RETRY_DELAY_MS } from '../presence';
+import { JOIN_RETRY_DELAY_MS, showStage } from '../presence';
 import { buildParticipant, ROOM_ID, SOFIA, TEACHER } from '../testing/fixtures';
 import {
   emitEvent,
@@ -104,6 +104,13 @@ describe('reconnecting', () => {
     act(() => media.store.setState({ connection: 'reconnecting' }));
     await pressButton('Continue with audio only');
     expect(media.store.getState().settings.incomingVideo).toBe('off');
+  });
+
+  it('reports lost media once while the board is open', async () => {
+    const { media } = await joinRoom();
+    act(() => showStage('board'));
+    act(() => media.store.setState({ connection: 'reconnecting' }));
+    expect(screen.getAllByText('Reconnecting…')).toHaveLength(1);
   });
 
   it('does not join again after another device has replaced this one', async () => {

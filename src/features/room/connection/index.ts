@@ -3,5 +3,5 @@ export { ExitScreen } from './exit-screen';
 export { JoiningScreen } from './joining-screen';
 export { LeaveButton, LeaveSheet, EndRoomButton, useBackButton } from './leave';
 export { createMediaModule } from './media-module';
-export { MediaReconnectingOverlay, SocketReconnectingNotice } from './reconnecting';
+export { ReconnectingOverlay, ReconnectingNotice } from './reconnecting';
 export { useConnectionTimeout } from './use-connection-timeout';

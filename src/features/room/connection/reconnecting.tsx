@@ -8,7 +8,7 @@ import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
 import { useMediaSession, useMediaState } from '@/lib/media';
 
-import { useIsJoined, useRoomKind } from '../presence';
+import { useIsJoined, useLayoutStore, useRoomKind } from '../presence';
 import { useHasLasted } from './use-connection-timeout';
 
 interface ReconnectingProps {
@@ -64,48 +64,54 @@ function AudioOnlyButton(): ReactElement {
   );
 }
 
-/** Dims the parent view while the media connection is down. */
-export function MediaReconnectingOverlay({
+/** The board and a shared video need no media connection, so the overlay never covers them. */
+function useHasStage(): boolean {
+  return useLayoutStore(({ stage }) => stage !== null);
+}
+
+function ReconnectingCard({
   hasTimedOut,
   onReturnToLobby,
-}: ReconnectingProps): ReactElement | null {
+  isMediaInterrupted,
+}: ReconnectingProps & { isMediaInterrupted: boolean }): ReactElement {
   const t = useTranslation();
   const kind = useRoomKind();
-  if (!useIsMediaInterrupted()) return null;
+  const reassurance = isMediaInterrupted
+    ? t(`roomExit.placeKept.${kind}`)
+    : t('roomExit.toolsPaused');
 
   return (
-    <View className="absolute inset-0 justify-center bg-background/60 px-6">
-      <View className="gap-3 rounded-card border border-control bg-popover p-4">
-        <ReconnectingStatus
-          message={hasTimedOut ? t('roomExit.takingLong') : t(`roomExit.placeKept.${kind}`)}
-        />
-        <AudioOnlyButton />
-        {hasTimedOut && (
-          <Button label={t('roomExit.backToLobby')} size="small" onPress={onReturnToLobby} />
-        )}
-      </View>
+    <View className="gap-3 rounded-card border border-control bg-popover px-4 py-3">
+      <ReconnectingStatus message={hasTimedOut ? t('roomExit.takingLong') : reassurance} />
+      {isMediaInterrupted && <AudioOnlyButton />}
+      {hasTimedOut && (
+        <Button label={t('roomExit.backToLobby')} size="small" onPress={onReturnToLobby} />
+      )}
     </View>
   );
 }
 
-/** Shown while only the socket is down: the call is still seen and heard, so nothing is dimmed. */
-export function SocketReconnectingNotice({
-  hasTimedOut,
-  onReturnToLobby,
-}: ReconnectingProps): ReactElement | null {
-  const t = useTranslation();
+/** Covers the parent view while the tiles in it have no media. */
+export function ReconnectingOverlay(props: ReconnectingProps): ReactElement | null {
+  const hasStage = useHasStage();
+  if (!useIsMediaInterrupted() || hasStage) return null;
+  return (
+    <View className="absolute inset-0 justify-center bg-background/60 px-6">
+      <ReconnectingCard {...props} isMediaInterrupted />
+    </View>
+  );
+}
+
+/** Reports an interruption during which the stage is still of use, so it covers nothing. */
+export function ReconnectingNotice(props: ReconnectingProps): ReactElement | null {
   const isJoined = useIsJoined();
   const isMediaInterrupted = useIsMediaInterrupted();
-  if (isJoined || isMediaInterrupted) return null;
-
+  const hasStage = useHasStage();
+  const isShown = isMediaInterrupted ? hasStage : !isJoined;
+  if (!isShown) return null;
   return (
-    <View className="mx-3 mb-2 gap-2 rounded-card bg-popover px-4 py-2.5">
-      <ReconnectingStatus
-        message={t(hasTimedOut ? 'roomExit.takingLong' : 'roomExit.toolsPaused')}
-      />
-      {hasTimedOut && (
-        <Button label={t('roomExit.backToLobby')} size="small" onPress={onReturnToLobby} />
-      )}
+    <View className="px-3 pb-2">
+      <ReconnectingCard {...props} isMediaInterrupted={isMediaInterrupted} />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { playHaptic } from '@/lib/haptics';
 import { translate, useTranslation } from '@/lib/i18n';
 import { useMediaSession, useMediaState } from '@/lib/media';
 
-import { ControlButton, usePresenceStore, useRestrictions } from '../presence';
+import { ControlButton, ToolButton, usePresenceStore, useRestrictions } from '../presence';
 
 function explainRestriction(): void {
   const { isHostAbsent } = usePresenceStore.getState().moderation;
@@ -52,6 +52,20 @@ export function CameraButton(): ReactElement {
       isLocked={isLocked}
       onPress={isLocked ? explainRestriction : () => media.setCamera(!isOn)}
       testID="camera-button"
+    />
+  );
+}
+
+export function FlipCameraTool(): ReactElement {
+  const t = useTranslation();
+  const media = useMediaSession();
+  const isCameraOn = useMediaState((state) => state.isCameraOn);
+  return (
+    <ToolButton
+      icon="camera-reverse"
+      label={t('room.flipCamera')}
+      isDisabled={!isCameraOn}
+      onPress={() => media.flipCamera()}
     />
   );
 }

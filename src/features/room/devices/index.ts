@@ -1,3 +1,8 @@
-export { CameraButton, MicrophoneButton, useMediaIssueSnackbar } from './device-buttons';
+export {
+  CameraButton,
+  FlipCameraTool,
+  MicrophoneButton,
+  useMediaIssueSnackbar,
+} from './device-buttons';
 export { DevicesRow, DevicesSheet } from './devices-sheet';
 export { DataSaverRow, IncomingVideoRow, IncomingVideoShortcut } from './incoming-video';

@@ -24,7 +24,8 @@ export function MuteAllButton(): ReactElement {
   return (
     <Button
       icon="mic-off"
-      label={t('moderation.muteAll')}
+      label={t('moderation.muteAllShort')}
+      accessibilityLabel={t('moderation.muteAll')}
       variant="secondary"
       size="small"
       className="max-w-[55%]"

@@ -38,7 +38,7 @@ export function ToolButton({
       disabled={isDisabled}
       onPress={handlePress}
       testID={testID}
-      className={`min-h-[76px] grow basis-[30%] items-center justify-center gap-1.5 rounded-card border px-1 py-2.5 active:opacity-70 ${
+      className={`min-h-[76px] grow basis-[30%] items-center gap-1.5 rounded-card border px-1 pb-2.5 pt-3.5 active:opacity-70 ${
         isActive ? 'border-indicator bg-primary/20' : 'border-line bg-card'
       } ${isDisabled ? 'opacity-50' : ''}`}
     >

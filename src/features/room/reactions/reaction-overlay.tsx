@@ -52,7 +52,10 @@ const FloatingReaction = memo(function FloatingReaction({
   const right = LANE_OFFSETS[reaction.id % LANE_OFFSETS.length];
   return (
     <Animated.View testID="reaction" style={[styles.reaction, { right }, animatedStyle]}>
-      <NativeText allowFontScaling={false} className="text-[36px] leading-[46px] text-white">
+      <NativeText
+        allowFontScaling={false}
+        className="font-regular text-[36px] leading-[46px] text-white"
+      >
         {reaction.emoji}
       </NativeText>
       <View className="max-w-full rounded-full bg-background/80 px-2 py-0.5">

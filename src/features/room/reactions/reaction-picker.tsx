@@ -58,7 +58,10 @@ export function ReactionPicker(): ReactElement | null {
               className="h-12 w-14 items-center justify-center rounded-full active:bg-control"
               onPress={() => sendReaction(emoji)}
             >
-              <NativeText allowFontScaling={false} className="text-[28px] leading-9 text-white">
+              <NativeText
+                allowFontScaling={false}
+                className="font-regular text-[28px] leading-9 text-white"
+              >
                 {emoji}
               </NativeText>
             </Pressable>

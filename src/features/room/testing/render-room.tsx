@@ -8,8 +8,12 @@ import {
 import type { ServerEventName, ServerEventPayload } from '@/lib/realtime';
 import { fakeServer, renderWithProviders } from '@/testing';
 
+import { clearChat } from '../chat/chat-store';
 import { RoomScreen } from '../room-screen';
 import { buildSnapshot, ROOM_ID } from './fixtures';
+
+// The chat keeps its outbox and read position after the room closes.
+beforeEach(clearChat);
 
 /** Makes the server answer each later room:join with this snapshot. */
 export function serveSnapshot(overrides: Partial<Schema<'RoomSnapshot'>> = {}) {

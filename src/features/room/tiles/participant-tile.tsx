@@ -30,7 +30,8 @@ interface ParticipantTileProps extends TileFrame {
 }
 
 const MIN_FULL_NAME_WIDTH = 250;
-const MIN_FLIP_BUTTON_HEIGHT = 110;
+/** A lower tile has less padding and no button, which would cover the face. */
+const MIN_REGULAR_HEIGHT = 115;
 
 function FlipCameraButton(): ReactElement {
   const t = useTranslation();
@@ -54,7 +55,7 @@ function useTileStatus(participantId: string): string | undefined {
   const hostStatus = usePresenceStore((state) =>
     state.host.id === participantId ? selectHostStatus(state) : undefined,
   );
-  if (hostStatus === 'away') return t(`room.hostAway.${kind}`);
+  if (hostStatus === 'away' || hostStatus === 'reconnecting') return t(`room.hostAway.${kind}`);
   if (hostStatus === 'not_joined') return t(`room.hostNotJoined.${kind}`);
   if (hostStatus === 'in_other_space') return t('room.hostInGroup');
   return presence === 'reconnecting' ? t('room.participantReconnecting') : undefined;
@@ -76,6 +77,7 @@ export const ParticipantTile = memo(function ParticipantTile({
   const { isMicOn, isSpeaking, hasVideo, quality } = useParticipantMedia(participantId);
 
   const isWide = frame.width >= MIN_FULL_NAME_WIDTH;
+  const isCompact = frame.height < MIN_REGULAR_HEIGHT;
   const shownName = isWide || kind === 'consultation' ? name : getFirstName(name);
   const hasWeakConnection = !status && (quality === 'poor' || quality === 'lost');
   const description = [
@@ -94,18 +96,18 @@ export const ParticipantTile = memo(function ParticipantTile({
       <ParticipantVideo participantId={participantId} isHost={isHost} isVisible={isVisible} />
       {hasVideo && <CornerMask radius={radii.card} color="background" />}
       <View
-        className={`absolute inset-0 justify-between rounded-card border-2 p-1.5 ${isSpeaking ? 'border-success' : 'border-transparent'}`}
+        className={`absolute inset-0 justify-between rounded-card border-2 ${isCompact ? 'p-0.5' : 'p-1.5'} ${isSpeaking ? 'border-success' : 'border-transparent'}`}
       >
-        <View className="flex-row items-start">
+        <View className={`items-start ${isCompact ? 'flex-row-reverse' : 'flex-row'}`}>
           <Badge participantId={participantId} />
           <View className="flex-1" />
-          {isSelf && hasVideo && frame.height >= MIN_FLIP_BUTTON_HEIGHT && <FlipCameraButton />}
+          {isSelf && hasVideo && isVisible && !isCompact && <FlipCameraButton />}
         </View>
         <View
           accessible
           role="img"
           aria-label={description.filter(Boolean).join(', ')}
-          className="max-w-full flex-row items-center gap-1 self-start rounded-[10px] bg-black/65 py-1 pl-1.5 pr-2"
+          className={`max-w-full flex-row items-center gap-1 self-start rounded-[10px] bg-black/65 pl-1.5 pr-2 ${isCompact ? 'py-px' : 'py-1'}`}
         >
           <Icon
             name={isMicOn ? 'mic' : 'mic-off'}

@@ -3,6 +3,7 @@ import { defineNamespace } from '../define-namespace';
 export const moderation = defineNamespace({
   en: {
     muteAll: 'Mute all',
+    muteAllShort: 'Mute all',
     mutedAll: 'Everyone is muted',
     mute: 'Mute',
     muted: '{{name}} is muted',
@@ -36,6 +37,7 @@ export const moderation = defineNamespace({
   },
   uk: {
     muteAll: 'Вимкнути всім звук',
+    muteAllShort: 'Вимкнути всі',
     mutedAll: 'Мікрофони учнів вимкнено',
     mute: 'Вимкнути мікрофон',
     muted: 'Мікрофон вимкнено: {{name}}',
@@ -68,6 +70,7 @@ export const moderation = defineNamespace({
   },
   ru: {
     muteAll: 'Выключить всем звук',
+    muteAllShort: 'Выкл. все',
     mutedAll: 'Микрофоны учеников выключены',
     mute: 'Выключить микрофон',
     muted: 'Микрофон выключен: {{name}}',

@@ -2,6 +2,7 @@ import { defineNamespace } from '../define-namespace';
 
 export const people = defineNamespace({
   en: {
+    tool: 'People',
     title: 'People · {{number}}',
     self: '{{name}} (you)',
     guest: 'Guest',
@@ -35,6 +36,7 @@ export const people = defineNamespace({
     lowerAll: 'Lower all',
   },
   uk: {
+    tool: 'Учасники',
     title: 'Учасники · {{number}}',
     self: '{{name}} (ви)',
     guest: 'Гість',
@@ -68,6 +70,7 @@ export const people = defineNamespace({
     lowerAll: 'Опустити всі',
   },
   ru: {
+    tool: 'Участники',
     title: 'Участники · {{number}}',
     self: '{{name}} (вы)',
     guest: 'Гость',
