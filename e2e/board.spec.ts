@@ -1,4 +1,4 @@
-import { encode } from '@googlemaps/polyline-codec';
+import { decode, encode } from '@googlemaps/polyline-codec';
 
 import { expect, test } from './harness';
 import {
@@ -6,6 +6,7 @@ import {
   expectPenColors,
   expectStrokeCount,
   openBoard,
+  pinchBoard,
   sendStroke,
   startDragging,
 } from './support/board';
@@ -172,4 +173,21 @@ test('the host loads a board of 2,000 strokes, draws on it and clears it', async
   await expect.poll(() => student.getEvents('board:clear')).toHaveLength(1);
   await expectPenColors(host.page, [0.5, 0.3], []);
   await expectStrokeCount(host.page, 0);
+});
+
+test('a pinch zooms without drawing, and the next stroke lands under the finger', async ({ school, openClient, connectSocket }) => {
+  const { teacher, students, lesson } = await school.createClassroom({ studentCount: 1, status: 'live' });
+  const student = await connectSocket(students[0]);
+  await student.joinRoom(lesson.id);
+  const host = await openClient(teacher);
+  await host.joinLesson(lesson);
+  await openBoard(host.page);
+
+  await pinchBoard(host.page);
+  await dragOnBoard(host.page, [[0.1, 0.5], [0.9, 0.5]]);
+
+  await expectStrokeCount(host.page, 1);
+  await expectPenColors(host.page, [0.15, 0.5], ['blue']);
+  const [[startX], [endX]] = decode(student.getEvents('board:stroke')[0].stroke.path, 4);
+  expect(endX - startX).toBeLessThan(0.5);
 });

@@ -45,6 +45,19 @@ export async function dragOnBoard(page: Page, points: BoardPoint[]): Promise<voi
   await page.mouse.up();
 }
 
+/** Spreads two fingers from the centre of the board to three times their distance. */
+export async function pinchBoard(page: Page): Promise<void> {
+  const box = await getPageBox(page);
+  const session = await page.context().newCDPSession(page);
+  const getTouchPoints = (offset: number): { id: number; x: number; y: number }[] =>
+    [-offset, offset].map((x, id) => ({ id, x: box.x + box.width / 2 + x, y: box.y + box.height / 2 }));
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(40) });
+  for (let offset = 45; offset <= 120; offset += 5) {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: getTouchPoints(offset) });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 /** Returns the pen colours that the screen shows near a point of the board. */
 async function readPenColors(page: Page, [x, y]: BoardPoint): Promise<string[]> {
   const box = await getPageBox(page);

@@ -29,6 +29,8 @@ interface BoardSurfaceProps {
   drawingGesture?: GestureType;
   /** Skia nodes in board units, drawn above the strokes. */
   children?: ReactNode;
+  /** Skia nodes that change every frame. They get their own canvas, so the strokes are not redrawn. */
+  liveLayer?: ReactNode;
 }
 
 const PAGE = { x: 0, y: 0, ...BOARD_SIZE };
@@ -50,6 +52,7 @@ export function BoardSurface({
   accessibilityLabel,
   drawingGesture,
   children,
+  liveLayer,
 }: BoardSurfaceProps): ReactElement {
   const sceneCache = useMemo(() => new SceneCache(painter), [painter]);
   const scene = useMemo(() => sceneCache.buildScene(strokes), [sceneCache, strokes]);
@@ -58,12 +61,6 @@ export function BoardSurface({
       drawingGesture ? Gesture.Simultaneous(drawingGesture, viewport.gesture) : viewport.gesture,
     [drawingGesture, viewport.gesture],
   );
-  const { transform } = viewport;
-  const pageTransform = useDerivedValue(() => [
-    { translateX: transform.value.x },
-    { translateY: transform.value.y },
-    { scale: transform.value.scale },
-  ]);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -76,9 +73,7 @@ export function BoardSurface({
         style={styles.surface}
         onLayout={viewport.onLayout}
       >
-        <Canvas style={styles.surface}>
-          <Group transform={pageTransform}>
-            <Group clip={PAGE}>
+        <PageCanvas viewport={viewport}>
               <Rect rect={PAGE} color={boardColors.paper} />
               <Points
                 points={GRID_POINTS}
@@ -93,11 +88,27 @@ export function BoardSurface({
               )}
               <Picture picture={scene.vectors} />
               {children}
-            </Group>
-          </Group>
-        </Canvas>
+        </PageCanvas>
+        {liveLayer && <PageCanvas viewport={viewport}>{liveLayer}</PageCanvas>}
       </View>
     </GestureDetector>
+  );
+}
+
+function PageCanvas({ viewport, children }: Pick<BoardSurfaceProps, 'viewport' | 'children'>): ReactElement {
+  const { transform } = viewport;
+  const pageTransform = useDerivedValue(() => [
+    { translateX: transform.value.x },
+    { translateY: transform.value.y },
+    { scale: transform.value.scale },
+  ]);
+
+  return (
+    <Canvas style={StyleSheet.absoluteFill}>
+      <Group transform={pageTransform}>
+        <Group clip={PAGE}>{children}</Group>
+      </Group>
+    </Canvas>
   );
 }
 

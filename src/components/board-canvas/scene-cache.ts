@@ -16,11 +16,11 @@ export interface Scene {
   vectors: SkPicture;
 }
 
-const BATCH_SIZE = 64;
+const BATCH_SIZE = 32;
 const BITMAP_SCALE = 2;
 
 /**
- * Keeps the cost of a frame independent of the stroke count: a frame draws one bitmap and fewer
+ * Keeps the cost of a redraw independent of the stroke count: it draws one bitmap and fewer
  * than two batches of vectors. The newest batch is never rasterized, so an undo is cheap.
  */
 export class SceneCache {

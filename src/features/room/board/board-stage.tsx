@@ -55,10 +55,12 @@ export function BoardStage(): ReactElement {
           viewport={viewport}
           drawingGesture={gesture}
           accessibilityLabel={t('board.canvas', { count: strokes.length })}
-        >
-          <PendingOverlay painter={painter} />
+          liveLayer={<>
           <DraftOverlay painter={painter} />
           <ActiveStroke drawing={activeDrawing} />
+          </>}
+        >
+          <PendingOverlay painter={painter} />
         </BoardSurface>
         <BoardStatus canDraw={canDraw} />
         {canDraw && menu && <BoardMenu menu={menu} onClose={() => setMenu(undefined)} />}

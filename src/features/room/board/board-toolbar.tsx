@@ -76,8 +76,8 @@ export function BoardToolbar({ isVertical, menu, onMenuChange }: BoardToolbarPro
 
   return (
     <View
-      className={`self-center rounded-full bg-sheet p-1 ${
-        isVertical ? 'mx-1 flex-col' : 'mb-2 mt-1 flex-row gap-1'
+      className={`rounded-full bg-sheet p-1 ${
+        isVertical ? 'mx-1 mb-2 flex-col self-end' : 'mb-2 mt-1 flex-row gap-1 self-center'
       }`}
     >
       {TOOLS.map((tool) => (

@@ -13,6 +13,8 @@ import { getHostPositionSec, hasEnded, type SharedVideo } from './sync-rules';
 import { setPlayback } from './video-store';
 import { VolumeControl } from './volume-control';
 
+type Caption = 'playing' | 'paused' | 'ended' | 'needsTap';
+
 interface VideoControlsProps {
   video: SharedVideo;
   status: PlayerStatus;
@@ -47,9 +49,9 @@ export function VideoControls(props: VideoControlsProps): ReactElement {
     );
   }
   return (
-    <View className="rounded-card border border-line bg-card px-1 pb-1">
+    <View className="rounded-card border border-line bg-card px-1 pb-1.5">
       <VideoHeader {...props} />
-      <View className={`px-2.5 ${isHost ? '-my-2' : 'my-0'}`}>{seekBar}</View>
+      <View className={`px-2.5 ${isHost ? '-mb-1 -mt-1.5' : 'my-0'}`}>{seekBar}</View>
       <View className="flex-row items-center justify-between">
         {isHost ? <HostControls {...props} /> : <VolumeControl />}
         {fullScreenButton}
@@ -63,8 +65,6 @@ function getCaption({ video, status, expectedPositionSec }: VideoControlsProps):
   if (!video.playing) return 'paused';
   return status.needsTap ? 'needsTap' : 'playing';
 }
-
-type Caption = 'playing' | 'paused' | 'ended' | 'needsTap';
 
 function VideoHeader(props: VideoControlsProps): ReactElement {
   const { video } = props;

@@ -36,7 +36,7 @@ export const sharedVideo = defineNamespace({
     errors: {
       video_url_invalid:
         'This does not look like a link. Copy the video’s address and paste it here.',
-      video_url_insecure: 'A link to a video file must start with https://',
+      video_url_insecure: 'A link to a video file must start with https.',
       video_url_unsupported:
         'Use a link to one YouTube video, or directly to an MP4, M4V, MOV or WebM file.',
       video_changed: 'This video is no longer being shared.',
@@ -77,7 +77,7 @@ export const sharedVideo = defineNamespace({
     },
     errors: {
       video_url_invalid: 'Це не схоже на посилання. Скопіюйте адресу відео та вставте її сюди.',
-      video_url_insecure: 'Посилання на відеофайл має починатися з https://',
+      video_url_insecure: 'Посилання на відеофайл має починатися з https.',
       video_url_unsupported:
         'Потрібне посилання на одне відео YouTube або просто на файл MP4, M4V, MOV чи WebM.',
       video_changed: 'Це відео вже не показують.',
@@ -118,7 +118,7 @@ export const sharedVideo = defineNamespace({
     },
     errors: {
       video_url_invalid: 'Это не похоже на ссылку. Скопируйте адрес видео и вставьте его сюда.',
-      video_url_insecure: 'Ссылка на видеофайл должна начинаться с https://',
+      video_url_insecure: 'Ссылка на видеофайл должна начинаться с https.',
       video_url_unsupported:
         'Нужна ссылка на одно видео YouTube или прямо на файл MP4, M4V, MOV или WebM.',
       video_changed: 'Это видео больше не показывают.',
