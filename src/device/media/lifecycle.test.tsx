@@ -11,6 +11,7 @@ import { buildLesson, buildUser, fakeServer, renderWithProviders, signInAs } fro
 
 function serveLesson(status: 'live' | 'ended') {
   fakeServer.onRequest(`GET /lessons/${ROOM_ID}`, () => buildLesson({ id: ROOM_ID, status }));
+  fakeServer.onCommand('lobby:enter', () => ({ roomId: ROOM_ID, status }));
 }
 
 async function renderCall() {
