@@ -175,8 +175,15 @@ test('the host loads a board of 2,000 strokes, draws on it and clears it', async
   await expectStrokeCount(host.page, 0);
 });
 
-test('a pinch zooms without drawing, and the next stroke lands under the finger', async ({ school, openClient, connectSocket }) => {
-  const { teacher, students, lesson } = await school.createClassroom({ studentCount: 1, status: 'live' });
+test('a pinch zooms without drawing, and the next stroke lands under the finger', async ({
+  school,
+  openClient,
+  connectSocket,
+}) => {
+  const { teacher, students, lesson } = await school.createClassroom({
+    studentCount: 1,
+    status: 'live',
+  });
   const student = await connectSocket(students[0]);
   await student.joinRoom(lesson.id);
   const host = await openClient(teacher);
@@ -184,7 +191,10 @@ test('a pinch zooms without drawing, and the next stroke lands under the finger'
   await openBoard(host.page);
 
   await pinchBoard(host.page);
-  await dragOnBoard(host.page, [[0.1, 0.5], [0.9, 0.5]]);
+  await dragOnBoard(host.page, [
+    [0.1, 0.5],
+    [0.9, 0.5],
+  ]);
 
   await expectStrokeCount(host.page, 1);
   await expectPenColors(host.page, [0.15, 0.5], ['blue']);

@@ -50,10 +50,20 @@ export async function pinchBoard(page: Page): Promise<void> {
   const box = await getPageBox(page);
   const session = await page.context().newCDPSession(page);
   const getTouchPoints = (offset: number): { id: number; x: number; y: number }[] =>
-    [-offset, offset].map((x, id) => ({ id, x: box.x + box.width / 2 + x, y: box.y + box.height / 2 }));
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(40) });
+    [-offset, offset].map((x, id) => ({
+      id,
+      x: box.x + box.width / 2 + x,
+      y: box.y + box.height / 2,
+    }));
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: getTouchPoints(40),
+  });
   for (let offset = 45; offset <= 120; offset += 5) {
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: getTouchPoints(offset) });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: getTouchPoints(offset),
+    });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

@@ -74,20 +74,20 @@ export function BoardSurface({
         onLayout={viewport.onLayout}
       >
         <PageCanvas viewport={viewport}>
-              <Rect rect={PAGE} color={boardColors.paper} />
-              <Points
-                points={GRID_POINTS}
-                mode="points"
-                color={boardColors.grid}
-                style="stroke"
-                strokeCap="round"
-                strokeWidth={4}
-              />
-              {scene.bitmap && (
-                <Image image={scene.bitmap} rect={PAGE} fit="fill" sampling={BITMAP_SAMPLING} />
-              )}
-              <Picture picture={scene.vectors} />
-              {children}
+          <Rect rect={PAGE} color={boardColors.paper} />
+          <Points
+            points={GRID_POINTS}
+            mode="points"
+            color={boardColors.grid}
+            style="stroke"
+            strokeCap="round"
+            strokeWidth={4}
+          />
+          {scene.bitmap && (
+            <Image image={scene.bitmap} rect={PAGE} fit="fill" sampling={BITMAP_SAMPLING} />
+          )}
+          <Picture picture={scene.vectors} />
+          {children}
         </PageCanvas>
         {liveLayer && <PageCanvas viewport={viewport}>{liveLayer}</PageCanvas>}
       </View>
@@ -95,7 +95,10 @@ export function BoardSurface({
   );
 }
 
-function PageCanvas({ viewport, children }: Pick<BoardSurfaceProps, 'viewport' | 'children'>): ReactElement {
+function PageCanvas({
+  viewport,
+  children,
+}: Pick<BoardSurfaceProps, 'viewport' | 'children'>): ReactElement {
   const { transform } = viewport;
   const pageTransform = useDerivedValue(() => [
     { translateX: transform.value.x },

@@ -55,10 +55,12 @@ export function BoardStage(): ReactElement {
           viewport={viewport}
           drawingGesture={gesture}
           accessibilityLabel={t('board.canvas', { count: strokes.length })}
-          liveLayer={<>
-          <DraftOverlay painter={painter} />
-          <ActiveStroke drawing={activeDrawing} />
-          </>}
+          liveLayer={
+            <>
+              <DraftOverlay painter={painter} />
+              <ActiveStroke drawing={activeDrawing} />
+            </>
+          }
         >
           <PendingOverlay painter={painter} />
         </BoardSurface>

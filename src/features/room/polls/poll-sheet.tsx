@@ -34,6 +34,7 @@ export function PollSheet(): ReactElement {
       isOpen={isOpen}
       onClose={() => closePanel('poll')}
       title={poll ? t('polls.title') : t('polls.newPoll')}
+      headerLeft={poll && <PollStatus poll={poll} />}
     >
       {poll && <PollDetails key={poll.id} poll={poll} />}
       {!poll && isHost && <PollForm form={form} />}
@@ -49,11 +50,7 @@ function PollDetails({ poll }: { poll: Poll }): ReactElement {
 
   return (
     <>
-      <View className="-mt-1 flex-row flex-wrap items-center gap-2">
-        <Chip label={t(`polls.status.${poll.status}`)} tone={isOpen ? 'success' : 'neutral'} />
-        {!canVote && <Turnout poll={poll} />}
-      </View>
-      <Text variant="title" className="mb-1">
+      <Text variant="title" role="heading" className="-mt-2 mb-1">
         {poll.question}
       </Text>
       {canVote ? <PollBallot poll={poll} /> : <PollResults poll={poll} />}
@@ -64,6 +61,17 @@ function PollDetails({ poll }: { poll: Poll }): ReactElement {
         </Text>
       )}
     </>
+  );
+}
+
+function PollStatus({ poll }: { poll: Poll }): ReactElement {
+  const t = useTranslation();
+  const tone = poll.status === 'open' ? 'success' : 'neutral';
+  return (
+    <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+      <Chip label={t(`polls.status.${poll.status}`)} tone={tone} />
+      {poll.voteCounts && <Turnout poll={poll} />}
+    </View>
   );
 }
 

@@ -12,7 +12,12 @@ async function openPicker() {
 }
 
 it("shares the recording that the host picks from the class's list", async () => {
-  const recording = { id: 'recording-1', title: 'Fractions', createdAt: getTimestampIn(-60), durationSec: 600 };
+  const recording = {
+    id: 'recording-1',
+    title: 'Fractions',
+    createdAt: getTimestampIn(-60),
+    durationSec: 600,
+  };
   fakeServer.onRequest('GET /recordings', ({ query }) => ({
     recordings: query.shareableInLessonId === ROOM_ID ? [recording] : [],
   }));
@@ -28,11 +33,26 @@ it('offers a retry when the recordings fail to load', async () => {
 
 it('pauses a playing video when the host opens the board', async () => {
   const startedAt = getTimestampIn(-1);
-  const changes = { revision: 0, latestRevision: 0, clearedRevision: 0, strokes: [], erasedRevisions: [] };
+  const changes = {
+    revision: 0,
+    latestRevision: 0,
+    clearedRevision: 0,
+    strokes: [],
+    erasedRevisions: [],
+  };
   await joinRoom({
     selfId: TEACHER.id,
     board: { openedAt: getTimestampIn(0), changes },
-    video: { id: 'video-1', kind: 'youtube', source: 'aB3_dE6-hI9', title: '', playing: true, positionSec: 0, startedAt, updatedAt: startedAt },
+    video: {
+      id: 'video-1',
+      kind: 'youtube',
+      source: 'aB3_dE6-hI9',
+      title: '',
+      playing: true,
+      positionSec: 0,
+      startedAt,
+      updatedAt: startedAt,
+    },
   });
   await emitEvent('board:open', { spaceId: ROOM_ID, openedAt: getTimestampIn(0) });
   expect(getCommands('video:state')).toMatchObject([{ videoId: 'video-1', playing: false }]);
