@@ -47,7 +47,7 @@ const claimQuery = `
 
 var (
 	subjectText = i18n.Text{UK: "Перший урок — %s, %s", RU: "Первый урок в %s: %s", EN: "First lesson at %s: %s"}
-	headingText = i18n.Text{UK: "Перший урок —\u00A0%s", RU: "Первый урок в\u00A0%s", EN: "Your first lesson is at\u00A0%s"}
+	headingText = i18n.Text{UK: "Перший урок\u00A0— %s", RU: "Первый урок в\u00A0%s", EN: "Your first lesson is at\u00A0%s"}
 	bodyText    = i18n.Text{
 		UK: "Приєднатися можна в застосунку Klasno за 15 хвилин до початку.",
 		RU: "Присоединиться можно в приложении Klasno за 15 минут до начала.",
