@@ -30,12 +30,13 @@ const selectDetails = `
 
 // isViewable and selectViewerIDs state one rule in its two directions: a recording is for the
 // lesson's teacher, its enrolled students, the class's current students, and their mentors.
-const isViewable = `recordings.lesson_id IN (
+// With IN instead of ANY(ARRAY()), PostgreSQL overestimates the sets and scans whole tables.
+const isViewable = `recordings.lesson_id = ANY(ARRAY(
 	WITH students AS (SELECT id FROM users WHERE id = @userID OR mentor_id = @userID)
 	SELECT id FROM lessons WHERE teacher_id = @userID
-	UNION SELECT lesson_id FROM enrollments WHERE user_id IN (SELECT id FROM students)
-	UNION SELECT id FROM lessons WHERE class_id IN (
-		SELECT class_id FROM class_members WHERE user_id IN (SELECT id FROM students)))`
+	UNION SELECT lesson_id FROM enrollments WHERE user_id = ANY(ARRAY(SELECT id FROM students))
+	UNION SELECT id FROM lessons WHERE class_id = ANY(ARRAY(
+		SELECT DISTINCT class_id FROM class_members WHERE user_id = ANY(ARRAY(SELECT id FROM students))))))`
 
 const selectViewerIDs = `
 	WITH students AS (SELECT id, mentor_id FROM users WHERE id IN (
