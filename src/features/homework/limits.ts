@@ -1,17 +1,19 @@
 import { string } from 'yup';
 
+import { toMessage } from '@/lib/validation';
+
 /** The server's limits. Lengths count code points after trimming. */
 export const MAX_FILE_COUNT = 5;
 export const MAX_FILE_SIZE_BYTES = 20 * 1024 * 1024;
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_GRADE_LENGTH = 20;
-export const MAX_TEXT_LENGTH = 20_000;
+const MAX_TEXT_LENGTH = 20_000;
 
-export function isWithinLength(text: string, maxLength: number): boolean {
-  return [...text.trim()].length <= maxLength;
+export function isTextTooLong(text: string): boolean {
+  return [...text.trim()].length > MAX_TEXT_LENGTH;
 }
 
 /** An optional homework text or comment. */
 export const longTextSchema = string()
   .defined()
-  .test('length', 'homework.textTooLong', (text) => isWithinLength(text, MAX_TEXT_LENGTH));
+  .test('length', toMessage('homework.textTooLong'), (text) => !isTextTooLong(text));

@@ -6,7 +6,7 @@ import { getOwnSubmission, refreshHomework, storeOwnSubmission, type Submission 
 
 export type Answer = Schema<'Answer'>;
 
-export const SAVE_DELAY_MS = 800;
+const SAVE_DELAY_MS = 800;
 
 /** After these refusals the answer can never be saved. */
 const FINAL_ERROR_CODES: ApiErrorCode[] = ['submission_reviewed', 'not_found', 'forbidden'];

@@ -9,7 +9,7 @@ import { translate, translateError } from '@/lib/i18n';
 import { useCurrentUser } from '@/lib/session';
 
 import { cancelUploads, useHasPendingUploads } from '../files/upload-queue';
-import { isWithinLength, MAX_TEXT_LENGTH } from '../limits';
+import { isTextTooLong } from '../limits';
 import { type Homework, refreshHomework } from '../queries';
 import {
   type Answer,
@@ -56,7 +56,7 @@ export function useAnswerEditor({ id, submission }: Homework): AnswerEditor {
   const answer = localDraft?.answer ?? submission?.draft ?? submittedAnswer;
   const hasChanges = hasPendingUploads || !isSameAnswer(answer, submittedAnswer);
   const status = submission?.status ?? 'draft';
-  const isTooLong = !isWithinLength(answer.text, MAX_TEXT_LENGTH);
+  const isTooLong = isTextTooLong(answer.text);
 
   const mutation = useMutation({
     mutationFn: () => submitAnswer(userId, id, answer),

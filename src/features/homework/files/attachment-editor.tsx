@@ -82,6 +82,16 @@ export function AttachmentEditor(props: AttachmentEditorProps): ReactNode {
 
   return (
     <View className="gap-3">
+      {/* Above the list, because new rows would push it off a small screen. */}
+      {refusals.length > 0 && (
+        <Banner
+          icon="alert-circle-outline"
+          tone="error"
+          message={refusals
+            .map(({ name, reason }) => t(`homework.files.refusals.${reason}`, { name }))
+            .join('\n')}
+        />
+      )}
       {names.length > 0 && (
         <Card className="py-1.5 pl-3 pr-1">
           {attachments.map((file) => (
@@ -95,15 +105,6 @@ export function AttachmentEditor(props: AttachmentEditorProps): ReactNode {
             <UploadRow key={upload.id} upload={upload} />
           ))}
         </Card>
-      )}
-      {refusals.length > 0 && (
-        <Banner
-          icon="alert-circle-outline"
-          tone="error"
-          message={refusals
-            .map(({ name, reason }) => t(`homework.files.refusals.${reason}`, { name }))
-            .join('\n')}
-        />
       )}
       <View className="flex-row gap-2">
         <Button

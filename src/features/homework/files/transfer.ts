@@ -10,7 +10,7 @@ import { hasErrorCode } from '@/lib/api/api-error';
 import type { FileRef } from '../queries';
 
 /** A transfer has no total timeout: 20 MB can take many minutes on mobile data. */
-export const STALL_TIMEOUT_MS = 15_000;
+const STALL_TIMEOUT_MS = 15_000;
 
 interface TransferOptions {
   signal: AbortSignal;

@@ -3,29 +3,25 @@ import { array, type InferType, mixed, object, string } from 'yup';
 
 import type { Schema } from '@/lib/api';
 import { combineDateAndTime, formatTime, getServerNowMs, toDateKey } from '@/lib/time';
+import { createTextSchema, toMessage } from '@/lib/validation';
 
 import { isPast } from '../format';
-import { isWithinLength, longTextSchema, MAX_TITLE_LENGTH } from '../limits';
+import { longTextSchema, MAX_TITLE_LENGTH } from '../limits';
 import type { FileRef, Homework } from '../queries';
 
 const DEFAULT_DUE_TIME = '18:00';
 
 /** `context.savedDueAt` is the stored deadline, which may stay in the past. */
 export const homeworkSchema = object({
-  title: string()
-    .trim()
-    .required('common.required')
-    .test('length', 'homework.form.titleTooLong', (title) =>
-      isWithinLength(title, MAX_TITLE_LENGTH),
-    ),
+  title: createTextSchema({ max: MAX_TITLE_LENGTH }, 'homework.form.titleTooLong'),
   body: longTextSchema,
-  classId: string().required('common.chooseClass'),
+  classId: string().required(toMessage('common.chooseClass')),
   /** Empty for homework without a lesson. */
   lessonId: string().defined(),
-  dueDate: string().required('common.required'),
+  dueDate: string().required(toMessage('common.required')),
   dueTime: string()
-    .required('common.required')
-    .test('future', 'homework.form.deadlineInPast', (dueTime, { parent, options }) => {
+    .required(toMessage('common.required'))
+    .test('future', toMessage('homework.form.deadlineInPast'), (dueTime, { parent, options }) => {
       const dueAt = combineDateAndTime(parent.dueDate, dueTime);
       const savedDueAt: string | undefined = options.context?.savedDueAt;
       return (

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { type InferType, object, string } from 'yup';
+import { type InferType, object } from 'yup';
 
 import { Avatar } from '@/components/avatar';
 import { Banner } from '@/components/banner';
@@ -16,21 +16,17 @@ import { useDiscardGuard } from '@/components/use-discard-guard';
 import { api } from '@/lib/api';
 import { translateError, useTranslation } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
+import { createTextSchema } from '@/lib/validation';
 
 import { ContentCard } from '../content-card';
 import { formatSent } from '../format';
-import { isWithinLength, longTextSchema, MAX_GRADE_LENGTH } from '../limits';
+import { longTextSchema, MAX_GRADE_LENGTH } from '../limits';
 import { refreshHomework, type Submission, useHomeworkStudents, useSubmission } from '../queries';
 import { QueryScreen } from '../query-screen';
 import { SummaryRow } from '../summary-row';
 
 const reviewSchema = object({
-  grade: string()
-    .trim()
-    .required('homework.review.gradeRequired')
-    .test('length', 'homework.review.gradeTooLong', (grade) =>
-      isWithinLength(grade, MAX_GRADE_LENGTH),
-    ),
+  grade: createTextSchema({ max: MAX_GRADE_LENGTH }, 'homework.review.gradeTooLong'),
   comment: longTextSchema,
 });
 
