@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { BackHandler, Pressable, View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -42,22 +42,19 @@ async function requestLeave(onExit: () => void): Promise<void> {
 
 /** Android's back button closes the panel, then leaves full screen, then asks before leaving. */
 export function useBackButton(onExit: () => void): void {
-  const handleBackPress = useEffectEvent(() => {
-    const { panel, isFullScreen } = useLayoutStore.getState();
-    if (panel) closePanel(panel);
-    else if (isFullScreen) setFullScreen(false);
-    else void requestLeave(onExit);
-    return true;
-  });
-
   useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => {
-      subscription.remove();
-      // A question about the room has no meaning once the user is out of it.
-      cancelConfirmation();
-    };
-  }, []);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      const { panel, isFullScreen } = useLayoutStore.getState();
+      if (panel) closePanel(panel);
+      else if (isFullScreen) setFullScreen(false);
+      else void requestLeave(onExit);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onExit]);
+
+  // A question about the room has no meaning once the user is out of it.
+  useEffect(() => cancelConfirmation, []);
 }
 
 export function LeaveButton({ onExit }: LeaveProps): ReactElement {

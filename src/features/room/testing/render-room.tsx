@@ -6,7 +6,7 @@ import {
   createFakeMediaAdapter,
 } from '@/lib/media/testing/fake-media-adapter';
 import type { ServerEventName, ServerEventPayload } from '@/lib/realtime';
-import { fakeServer, renderWithProviders } from '@/testing';
+import { buildUser, fakeServer, renderWithProviders, signInAs } from '@/testing';
 
 import { clearChat } from '../chat/chat-store';
 import { RoomScreen } from '../room-screen';
@@ -24,6 +24,7 @@ export function serveSnapshot(overrides: Partial<Schema<'RoomSnapshot'>> = {}) {
 
 /** Renders the room against the current room:join handler. */
 export async function renderRoom(kind: Schema<'RoomKind'> = 'lesson') {
+  signInAs(buildUser());
   const adapter = createFakeMediaAdapter();
   const media = await activateFakeMediaSession(adapter);
   const callbacks = { onExit: jest.fn(), onReturnToLobby: jest.fn() };
