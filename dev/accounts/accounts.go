@@ -40,11 +40,11 @@ var (
 // SimulatedStudents are the classmates of Student that the simulator plays.
 var SimulatedStudents = []Account{
 	newAccount("tkachenko", "Максим Ткаченко", 2),
-	newAccount("shevchuk", "Анна Шевчук", 5),
+	newAccount("shevchuk", "Анна Шевчук", 3),
 	newAccount("boiko", "Данило Бойко", 4),
-	newAccount("lysenko", "Марія Лисенко", 3),
+	newAccount("lysenko", "Марія Лисенко", 5),
 	newAccount("moroz", "Артем Мороз", 6),
-	newAccount("rudenko", "Вікторія Руденко", 5),
+	newAccount("rudenko", "Вікторія Руденко", 1),
 	newAccount("polishchuk", "Назар Поліщук", 2),
 }
 

@@ -71,6 +71,8 @@ async function runExpo(backend: Backend, settings: LauncherSettings): Promise<nu
       env: {
         ...process.env,
         ...expoEnvironment,
+        // The browser has its own DevTools, so Expo need not download React Native's.
+        ...(!settings.isPhone && { EXPO_UNSTABLE_HEADLESS: '1' }),
         EXPO_PUBLIC_API_URL: backend.apiUrl,
         REACT_NATIVE_PACKAGER_HOSTNAME: settings.isPhone ? settings.host : 'localhost',
       },

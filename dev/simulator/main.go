@@ -15,6 +15,7 @@ import (
 	"os/signal"
 	"sync"
 	"syscall"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/livekit/protocol/logger"
@@ -23,6 +24,9 @@ import (
 	"klasno/server/dev/accounts"
 	"klasno/server/dev/client"
 )
+
+// arrivalInterval makes people join in the order of their list, where neighbours look different.
+const arrivalInterval = 300 * time.Millisecond
 
 // participantSettings is one element of the -participants flag.
 type participantSettings struct {
@@ -63,6 +67,7 @@ func simulateSchool(ctx context.Context, apiURL string, clips *clipLibrary) {
 		for _, account := range people {
 			user := user{api: client.NewAPI(apiURL, account.Email, accounts.Password), name: account.Email, portrait: account.Portrait}
 			group.Go(func() { followSchedule(ctx, user, account.ID, clips, newBehavior) })
+			sleep(ctx, arrivalInterval)
 		}
 	}
 	startAccounts(accounts.SimulatedTeachers, func() behavior { return &teacherBehavior{} })
