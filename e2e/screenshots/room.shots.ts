@@ -57,6 +57,7 @@ test('a student in class', async ({ school, openClient, connectSocket, publishVi
   await student.capture('camera-and-sound');
   await closeSheet(student);
   await pressTool(student, 'Board');
+  await expect(student.page.getByRole('dialog')).toHaveCount(0);
   await student.capture('board');
   await getButton(student, 'Leave').click();
   await student.capture('leave');

@@ -41,7 +41,7 @@ export function DraggableMember({
         role="button"
         aria-label={t('breakout.moveMember', { name })}
         onPress={onPress}
-        className={`max-w-full active:opacity-60 ${drag.draggedId === participantId ? 'opacity-0' : 'opacity-100'}`}
+        className={`max-w-full ${drag.draggedId === participantId ? 'opacity-0 active:opacity-0' : 'opacity-100 active:opacity-60'}`}
       >
         <MemberChip participantId={participantId} Badge={Badge} />
       </Pressable>

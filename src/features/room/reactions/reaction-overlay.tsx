@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useEffect } from 'react';
-import { StyleSheet, Text as NativeText, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -14,6 +14,7 @@ import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
 
 import { getFirstName, useSelfId } from '../presence';
+import { Emoji } from './emoji';
 import { type Reaction, REACTION_DURATION_MS, useReactionsStore } from './reactions-store';
 
 const RISE_DISTANCE = 220;
@@ -52,12 +53,7 @@ const FloatingReaction = memo(function FloatingReaction({
   const right = LANE_OFFSETS[reaction.id % LANE_OFFSETS.length];
   return (
     <Animated.View testID="reaction" style={[styles.reaction, { right }, animatedStyle]}>
-      <NativeText
-        allowFontScaling={false}
-        className="font-regular text-[36px] leading-[46px] text-white"
-      >
-        {reaction.emoji}
-      </NativeText>
+      <Emoji emoji={reaction.emoji} size={36} />
       <View className="max-w-full rounded-full bg-background/80 px-2 py-0.5">
         <Text variant="chip" color="white" numberOfLines={1}>
           {isOwn ? t('room.you') : getFirstName(reaction.senderName)}

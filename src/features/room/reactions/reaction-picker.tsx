@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Text as NativeText, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import type { Schema } from '@/lib/api';
@@ -7,6 +7,7 @@ import { playHaptic } from '@/lib/haptics';
 import { useTranslation } from '@/lib/i18n';
 
 import { closePanel, ControlButton, openPanel, runRoomCommand, useIsPanelOpen } from '../presence';
+import { Emoji } from './emoji';
 
 const EMOJI_OPTIONS = [
   { emoji: '👍', name: 'thumbsUp' },
@@ -58,12 +59,7 @@ export function ReactionPicker(): ReactElement | null {
               className="h-12 w-14 items-center justify-center rounded-full active:bg-control"
               onPress={() => sendReaction(emoji)}
             >
-              <NativeText
-                allowFontScaling={false}
-                className="font-regular text-[28px] leading-9 text-white"
-              >
-                {emoji}
-              </NativeText>
+              <Emoji emoji={emoji} size={28} />
             </Pressable>
           ))}
         </View>
