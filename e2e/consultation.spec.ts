@@ -75,3 +75,25 @@ test('a guest who has just installed the app pastes the link on Sign-in', async 
 
   await enterAsGuest(guest, 'Test Guest');
 });
+
+test('a guest who leaves the call can enter again from the invitation', async ({
+  school,
+  openClient,
+  mailbox,
+}) => {
+  const mentor = await school.createUser({ role: 'mentor' });
+  const { id, guestEmail } = await createConsultation(school, mentor, 0);
+  const link = await readInvitationLink(mailbox, guestEmail);
+  const guest = await openClient(null, { path: link.pathname });
+  const { page } = guest;
+  await enterAsGuest(guest, 'Test Guest');
+  await school.request(mentor, 'POST', `/consultations/${id}/open`);
+  await guest.waitForRoom();
+
+  await page.getByRole('button', { name: 'Leave' }).click();
+  await page.getByRole('button', { name: 'Leave consultation' }).last().click();
+  await page.getByRole('button', { name: 'Continue', exact: true }).click();
+  await page.getByTestId('lobby-join').click();
+
+  await guest.waitForRoom();
+});

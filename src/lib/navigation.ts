@@ -2,9 +2,14 @@ import { router } from 'expo-router';
 
 import { endGuestSession, useSession } from '@/lib/session';
 
-/** Returns to Schedule, or to Sign-in without an account, and ends a guest's session. */
+/**
+ * Returns to Schedule, or to Sign-in without an account. A guest's session ends, and they return
+ * to their invitation, from which they can enter again.
+ */
 export function returnHome(): void {
-  router.dismissTo(useSession.getState().user ? '/' : '/sign-in');
+  const { user, guest } = useSession.getState();
+  if (guest && router.canGoBack()) router.back();
+  else router.dismissTo(user ? '/' : '/sign-in');
   endGuestSession();
 }
 

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/avatar';
@@ -41,8 +41,13 @@ export function InvitationScreen(): ReactNode {
     meta: { persist: false },
   });
 
-  // Coming back from the Lobby with the system's back button ends the guest's session.
-  useFocusEffect(endGuestSession);
+  // Coming back from the call ends the guest's session, and the link may have ended with the call.
+  useFocusEffect(
+    useCallback(() => {
+      endGuestSession();
+      void refetch({ cancelRefetch: false });
+    }, [refetch]),
+  );
 
   function renderContent(): ReactNode {
     if (getErrorCode(error) === 'link_invalid') {
