@@ -28,9 +28,9 @@ function countVideoSegments(stack: Stack, recordingId: string): number {
 const test = baseTest.extend<{ capture: RunningCapture }>({
   capture: async ({ school, stack, connectSocket, publishVideo }, provide) => {
     const { teacher, lesson } = await school.createClassroom({
-      status: 'live',
       recordingEnabled: true,
     });
+    await school.request(teacher, 'POST', `/lessons/${lesson.id}/open`);
     const host = await connectSocket(teacher);
     await host.joinRoom(lesson.id);
     await host.send('recording:state', { roomId: lesson.id, isRecording: true });

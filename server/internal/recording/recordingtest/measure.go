@@ -18,6 +18,8 @@ const (
 	sampleInterval     = time.Second / 8000
 	// Activity sooner than this after an onset belongs to the same pulse.
 	minPulseInterval = 600 * time.Millisecond
+	// A subscription can begin in the middle of a pulse, whose real onset was then never received.
+	minPulseDuration = 150 * time.Millisecond
 )
 
 // ReadBrightness returns the luma of the middle of the picture, from 0 to 255, for every 10 ms.
@@ -46,10 +48,17 @@ func FindBeeps(t testing.TB, videoPath string) []time.Duration {
 
 func findOnsets(samples []byte, interval time.Duration, threshold byte) []time.Duration {
 	var onsets []time.Duration
+	onset := -time.Hour
 	for index, sample := range samples {
+		if sample <= threshold {
+			continue
+		}
 		position := time.Duration(index) * interval
-		if sample > threshold && (len(onsets) == 0 || position-onsets[len(onsets)-1] > minPulseInterval) {
-			onsets = append(onsets, position)
+		if position-onset > minPulseInterval {
+			onset = position
+		}
+		if position-onset >= minPulseDuration && !slices.Contains(onsets, onset) {
+			onsets = append(onsets, onset)
 		}
 	}
 	return onsets

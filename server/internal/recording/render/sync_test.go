@@ -25,8 +25,8 @@ type (
 	span   = recordingtest.Span
 )
 
-func createSpan(fromSec, toSec time.Duration, frames [][]byte) span {
-	return span{From: fromSec * time.Second, To: toSec * time.Second, Frames: frames}
+func createSpan(fromSec, toSec int, frames [][]byte) span {
+	return span{From: time.Duration(fromSec) * time.Second, To: time.Duration(toSec) * time.Second, Frames: frames}
 }
 
 // createHost returns a camera whose packets take 250 ms longer than the microphone's, so that only
@@ -43,7 +43,7 @@ func createHost(t *testing.T) (camera, microphone sender) {
 	return camera, microphone
 }
 
-func keepSpan(source sender, fromSec, toSec time.Duration) sender {
+func keepSpan(source sender, fromSec, toSec int) sender {
 	source.Spans = []span{createSpan(fromSec, toSec, source.Spans[0].Frames)}
 	return source
 }
@@ -81,6 +81,14 @@ func TestKeepsSyncAtStartAndEnd(t *testing.T) {
 	camera, microphone := createHost(t)
 
 	assertSynchronized(t, renderSenders(t, camera, microphone), 0, 1, 2, 3, 4, 5, 6, 7)
+}
+
+func TestKeepsSyncWhenFirstFrameArrivesLate(t *testing.T) {
+	t.Parallel()
+	camera, microphone := createHost(t)
+	camera.Spans[0].From = 400 * time.Millisecond
+
+	assertSynchronized(t, renderSenders(t, camera, microphone), 0, 7)
 }
 
 func TestKeepsSyncAcrossMuteGap(t *testing.T) {

@@ -39,7 +39,6 @@ type videoSummary struct {
 type videoWriter struct {
 	container    *ivfwriter.IVFWriter
 	lastPosition time.Duration
-	frameCount   int
 	currentSize  segment.Size
 	summary      videoSummary
 }
@@ -50,7 +49,14 @@ func writeVideoStream(output io.Writer, clips []clip, duration time.Duration) (v
 	if err != nil {
 		return videoSummary{}, err
 	}
-	writer := videoWriter{container: container, summary: videoSummary{frameCountsBySize: map[segment.Size]int{}}}
+	writer := videoWriter{
+		container:    container,
+		lastPosition: -time.Millisecond,
+		summary:      videoSummary{frameCountsBySize: map[segment.Size]int{}},
+	}
+	if err := writer.writePlaceholder(0); err != nil {
+		return videoSummary{}, err
+	}
 	sortClips(clips)
 	longestClipLength := 0
 	for index, current := range clips {
@@ -103,8 +109,7 @@ func (w *videoWriter) writeClip(source clip, end time.Duration) error {
 }
 
 func (w *videoWriter) fillGap(nextPosition time.Duration) error {
-	hasNoCamera := w.currentSize == segment.Size{}
-	if nextPosition-w.lastPosition <= maxFrameHold && !hasNoCamera {
+	if nextPosition-w.lastPosition <= maxFrameHold {
 		return nil
 	}
 	return w.writePlaceholder(w.lastPosition + placeholderDelay)
@@ -114,12 +119,9 @@ func (w *videoWriter) writePlaceholder(position time.Duration) error {
 	return w.writeFrame(placeholderImage[webpHeaderSize:], position)
 }
 
-// writeFrame moves the first frame to position 0 and keeps later positions increasing.
+// writeFrame keeps positions increasing, because a frame that others refer to cannot be dropped.
 func (w *videoWriter) writeFrame(payload []byte, position time.Duration) error {
-	if w.frameCount > 0 {
-		w.lastPosition = max(position, w.lastPosition+time.Millisecond)
-	}
-	w.frameCount++
+	w.lastPosition = max(position, w.lastPosition+time.Millisecond)
 	return w.container.WriteRTP(&rtp.Packet{
 		Header:  rtp.Header{Marker: true, Timestamp: uint32(w.lastPosition.Milliseconds())},
 		Payload: append([]byte{vp8FrameStart}, payload...),
