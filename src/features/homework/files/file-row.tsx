@@ -49,7 +49,7 @@ export function FileRow(props: FileRowProps): ReactNode {
   const content = (
     <>
       {localUri && isViewableImage(file.mime) ? (
-        <Image source={localUri} alt="" className="h-10 w-10 rounded-xl" />
+        <Image source={localUri} alt="" style={{ width: 40, height: 40, borderRadius: 12 }} />
       ) : (
         <IconTile icon={getFileIcon(file.mime)} color={errorMessage ? 'error' : 'accent'} />
       )}

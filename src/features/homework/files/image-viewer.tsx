@@ -118,7 +118,7 @@ function ZoomableImage({ uri, name, quarterTurnCount }: ZoomableImageProps): Rea
               accessibilityLabel={name}
               contentFit="contain"
               allowDownscaling={false}
-              className="pointer-events-none flex-1"
+              style={{ flex: 1, pointerEvents: 'none' }}
             />
           </View>
         </Animated.View>

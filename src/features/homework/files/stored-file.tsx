@@ -58,7 +58,7 @@ export function StoredFile({ file, hasPreview = false, action }: StoredFileProps
           onPress={openFile}
           className="mb-1 mt-2 h-56 overflow-hidden rounded-xl bg-well active:opacity-80"
         >
-          <Image source={uri} alt="" contentPosition="top" transition={150} className="flex-1" />
+          <Image source={uri} alt="" contentPosition="top" transition={150} style={{ flex: 1 }} />
         </Pressable>
       )}
       <FileRow
