@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fakeServer, getTimestampIn } from '@/testing';
+import { buildUser, fakeServer, getTimestampIn, signInAs } from '@/testing';
 
 import { ROOM_ID, TEACHER } from '../testing/fixtures';
 import { emitEvent, getCommands, joinRoom, pressButton } from '../testing/render-room';
 
 async function openPicker() {
+  signInAs(buildUser({ role: 'teacher' }));
   await joinRoom({ selfId: TEACHER.id });
   await pressButton('Lesson tools');
   await pressButton('Watch together');
