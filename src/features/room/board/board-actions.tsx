@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { IconButton, type IconButtonProps } from '@/components/icon-button';
 import { useTranslation } from '@/lib/i18n';
+import { boardColors } from '@/lib/theme';
 
 import { setFullScreen, useIsHost, useLayoutStore, useSelfId } from '../presence';
 import { closeBoard, undoStroke } from './board-commands';
@@ -10,7 +11,7 @@ import { selectDocument, useBoardStore } from './board-store';
 
 function ActionButton(props: IconButtonProps): ReactElement {
   return (
-    <View className="rounded-full bg-black/10">
+    <View className="rounded-full" style={{ backgroundColor: boardColors.control }}>
       <IconButton size={36} color="sheet" {...props} />
     </View>
   );
