@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page, test, type ViewportSize } from '@playwright/test';
+import { expect, type Locator, type Page, test, type ViewportSize } from '@playwright/test';
 import path from 'node:path';
 
 import { rootDirectory } from '../../dev/stack/paths';
@@ -18,6 +18,14 @@ const SETTLE_INTERVAL_MS = 200;
 export interface CaptureOptions {
   /** Replaces the default sizes, for example for a landscape screen. */
   viewports?: ViewportSize[];
+}
+
+/** A dialog or snackbar keeps the language in which it was opened, so it is opened for each one. */
+export interface OverlayOptions extends CaptureOptions {
+  /** Brings `trigger` on screen, for example by opening a sheet. Runs in the client's language. */
+  prepare?: () => Promise<unknown>;
+  /** The control to press, located in the client's language, or an action that needs no locator. */
+  trigger: Locator | (() => Promise<unknown>);
 }
 
 export function setLocale(page: Page, locale: Locale): Promise<void> {
@@ -63,6 +71,18 @@ async function checkAccessibility(page: Page, name: string): Promise<void> {
   expect.soft(actual, `accessibility violations in ${name}`).toEqual([]);
 }
 
+async function writeScreenshot(
+  page: Page,
+  name: string,
+  locale: Locale,
+  { width, height }: ViewportSize,
+): Promise<void> {
+  const area = path.basename(test.info().file).split('.')[0];
+  const fileName = `${name}.${locale}.${width}x${height}.png`;
+  await waitForStableLayout(page);
+  await page.screenshot({ path: path.join(rootDirectory, 'screenshots', area, fileName) });
+}
+
 /** Writes a screenshot for each language and size, then restores `currentLocale` and the size. */
 export async function captureScreen(
   page: Page,
@@ -70,19 +90,53 @@ export async function captureScreen(
   currentLocale: Locale,
   { viewports = VIEWPORTS }: CaptureOptions = {},
 ): Promise<void> {
-  const area = path.basename(test.info().file).split('.')[0];
   const currentViewport = page.viewportSize();
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     for (const locale of LOCALES) {
       await setLocale(page, locale);
-      await waitForStableLayout(page);
-      const fileName = `${name}.${locale}.${viewport.width}x${viewport.height}.png`;
-      await page.screenshot({ path: path.join(rootDirectory, 'screenshots', area, fileName) });
+      await writeScreenshot(page, name, locale, viewport);
     }
   }
   await checkAccessibility(page, name);
   if (currentViewport) await page.setViewportSize(currentViewport);
   await setLocale(page, currentLocale);
   await waitForStableLayout(page);
+}
+
+async function openOverlay(
+  page: Page,
+  locale: Locale,
+  { prepare, trigger }: OverlayOptions,
+): Promise<void> {
+  await prepare?.();
+  // A handle keeps its element when the label changes language; a locator does not.
+  const control =
+    typeof trigger === 'function' ? { click: trigger } : await trigger.elementHandle();
+  await setLocale(page, locale);
+  await control?.click();
+  await page.getByRole('alertdialog').or(page.getByTestId('snackbar')).first().waitFor();
+}
+
+/** Like `captureScreen`, for a confirmation dialog or a snackbar. A dialog ends up cancelled. */
+export async function captureOverlay(
+  page: Page,
+  name: string,
+  currentLocale: Locale,
+  options: OverlayOptions,
+): Promise<void> {
+  const currentViewport = page.viewportSize();
+  const dialog = page.getByRole('alertdialog');
+  for (const locale of LOCALES) {
+    await openOverlay(page, locale, options);
+    for (const viewport of options.viewports ?? VIEWPORTS) {
+      await page.setViewportSize(viewport);
+      await writeScreenshot(page, name, locale, viewport);
+    }
+    if (locale === LOCALES.at(-1)) await checkAccessibility(page, name);
+    if (await dialog.isVisible()) await dialog.getByRole('button').last().click();
+    if (currentViewport) await page.setViewportSize(currentViewport);
+    await setLocale(page, currentLocale);
+    await waitForStableLayout(page);
+  }
 }

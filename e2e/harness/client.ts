@@ -3,7 +3,13 @@ import { type Browser, type BrowserContext, expect, type Page } from '@playwrigh
 import { API_URL_STORAGE_KEY } from '../../dev/preview/preview-controls';
 import type { Stack } from '../../dev/stack/temporary-stack';
 import { SECURE_STORAGE_PREFIX } from '../../dev/stand-ins/storage';
-import { type CaptureOptions, captureScreen, setLocale } from './capture';
+import {
+  type CaptureOptions,
+  captureOverlay,
+  captureScreen,
+  type OverlayOptions,
+  setLocale,
+} from './capture';
 import { NetworkProxy } from './network-proxy';
 import {
   expectMediaFrom,
@@ -103,6 +109,11 @@ export class Client {
   /** Writes screenshots of the current state and checks its accessibility. */
   capture(name: string, options?: CaptureOptions): Promise<void> {
     return captureScreen(this.page, name, this.locale, options);
+  }
+
+  /** Opens a confirmation dialog or a snackbar in each language and captures it. */
+  captureOverlay(name: string, options: OverlayOptions): Promise<void> {
+    return captureOverlay(this.page, name, this.locale, options);
   }
 
   async enterLobby(lesson: { id: string }, devices: DeviceOptions = {}): Promise<void> {

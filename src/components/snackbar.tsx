@@ -52,6 +52,7 @@ export function SnackbarHost(): ReactNode {
   return (
     <Snackbar
       key={messageIndex}
+      testID="snackbar"
       visible={isVisible}
       duration={DURATION_MS}
       onDismiss={hideSnackbar}
