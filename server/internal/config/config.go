@@ -2,8 +2,11 @@
 package config
 
 import (
+	"errors"
 	"fmt"
 	"log/slog"
+	"net/url"
+	"slices"
 	"strings"
 	"time"
 	_ "time/tzdata" // SCHOOL_TIME_ZONE must resolve on hosts without a zone database.
@@ -56,9 +59,27 @@ func Parse(environment map[string]string) (*Config, error) {
 	if settings.DatabasePoolSize < 2 {
 		return nil, fmt.Errorf("DATABASE_POOL_SIZE is %d; it needs at least 2", settings.DatabasePoolSize)
 	}
+	if settings.AccessTokenTTL <= 0 {
+		return nil, fmt.Errorf("ACCESS_TOKEN_TTL is %s; it must be positive", settings.AccessTokenTTL)
+	}
 	settings.PublicURL = strings.TrimRight(settings.PublicURL, "/")
 	if settings.Media.APIURL == "" {
 		settings.Media.APIURL = settings.Media.URL
 	}
+	if err := errors.Join(
+		validateURL("PUBLIC_URL", settings.PublicURL, "https", "http"),
+		validateURL("LIVEKIT_URL", settings.Media.URL, "wss", "ws", "https", "http"),
+		validateURL("LIVEKIT_API_URL", settings.Media.APIURL, "https", "http", "wss", "ws"),
+	); err != nil {
+		return nil, err
+	}
 	return &settings, nil
+}
+
+func validateURL(name, value string, schemes ...string) error {
+	parsed, err := url.Parse(value)
+	if err != nil || parsed.Host == "" || !slices.Contains(schemes, parsed.Scheme) {
+		return fmt.Errorf("%s is %q; it must be an absolute URL such as %s://host", name, value, schemes[0])
+	}
+	return nil
 }

@@ -48,3 +48,19 @@ func TestDefaultsToLoopbackAndKyivTime(t *testing.T) {
 	require.Equal(t, "127.0.0.1:8080", actual.ListenAddress)
 	require.Equal(t, "Europe/Kyiv", actual.SchoolTimeZone.String())
 }
+
+func TestErrorNamesAnInvalidSetting(t *testing.T) {
+	for name, value := range map[string]string{
+		"PUBLIC_URL":       "klasno.school.example",
+		"LIVEKIT_URL":      "media.school.example:7880",
+		"LIVEKIT_API_URL":  "127.0.0.1:7880",
+		"ACCESS_TOKEN_TTL": "0s",
+	} {
+		environment := createEnvironment()
+		environment[name] = value
+
+		_, err := Parse(environment)
+
+		require.ErrorContains(t, err, name)
+	}
+}
