@@ -77,6 +77,23 @@ func TestCreationWithTheIDOfAnotherTeachersLessonRevealsNothing(t *testing.T) {
 	f.create().requireCode(api.ErrorCodeNotEnrolled)
 }
 
+func TestRefusesALessonIDThatNamesAnotherRoomOrThread(t *testing.T) {
+	f := startPlanner(t)
+	running := f.startLesson(2)
+	running.startGroups(running.clients)
+
+	for _, usedID := range []uuid.UUID{
+		uuid.Nil,
+		f.createConsultation(time.Hour).ID,
+		running.clients[0].snapshot.SpaceID,
+		f.createMentorThread().student.listMentorThreads()[0].ID,
+	} {
+		f.input.ID = usedID
+
+		f.create().requireCode(api.ErrorCodeInvalidRequest)
+	}
+}
+
 func TestWeeklyLessonKeepsItsLocalTimeAcrossDaylightSaving(t *testing.T) {
 	f := startPlanner(t)
 	f.input.StartsAt = time.Date(2030, time.March, 25, 7, 0, 0, 0, time.UTC) // 09:00 in Kyiv; clocks change on 31 March

@@ -12,6 +12,7 @@ import (
 	"klasno/server/internal/apperror"
 	"klasno/server/internal/auth"
 	"klasno/server/internal/mail"
+	"klasno/server/internal/room"
 )
 
 // Create schedules a consultation and queues its invitation. Repeating a request with the same ID
@@ -25,7 +26,7 @@ func (s *Service) Create(ctx context.Context, principal auth.Principal, request 
 		return err
 	}
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := requireUnusedByLessons(tx, row.ID); err != nil {
+		if err := room.RequireUnusedID(tx, api.RoomKindConsultation, row.ID); err != nil {
 			return err
 		}
 		insertion := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&row)
@@ -73,9 +74,6 @@ func (s *Service) buildRow(hostID uuid.UUID, request api.NewConsultation) (Consu
 	if !isValid {
 		return Consultation{}, apperror.Invalid(api.ErrorCodeInvalidEmail, "guestEmail is not one email address")
 	}
-	if request.ID == uuid.Nil {
-		return Consultation{}, apperror.Invalid(api.ErrorCodeInvalidRequest, "id is the nil UUID")
-	}
 	row := Consultation{
 		ID:         request.ID,
 		HostID:     hostID,
@@ -91,18 +89,6 @@ func (s *Service) buildRow(hostID uuid.UUID, request api.NewConsultation) (Consu
 	}
 	s.Links.Rotate(&row)
 	return row, nil
-}
-
-// requireUnusedByLessons keeps room IDs unique: the client chooses id, and lessons have rooms too.
-func requireUnusedByLessons(tx *gorm.DB, id uuid.UUID) error {
-	var lessonCount int64
-	if err := tx.Table("lessons").Where("id = ?", id).Count(&lessonCount).Error; err != nil {
-		return err
-	}
-	if lessonCount > 0 {
-		return apperror.Invalid(api.ErrorCodeInvalidRequest, "id %s is already in use", id)
-	}
-	return nil
 }
 
 func (s *Service) withActiveLink(ctx context.Context, principal auth.Principal, id uuid.UUID, action func(*gorm.DB, Consultation) error) error {

@@ -14,6 +14,7 @@ import (
 	"klasno/server/internal/auth"
 	"klasno/server/internal/event"
 	"klasno/server/internal/postgres"
+	"klasno/server/internal/room"
 	"klasno/server/internal/text"
 	"klasno/server/internal/user"
 )
@@ -46,6 +47,9 @@ func (p *Planner) Create(ctx context.Context, principal auth.Principal, input ap
 		return api.Lesson{}, err
 	}
 	err = p.changeSchedule(ctx, principal, func(tx *gorm.DB) ([]Lesson, error) {
+		if err := room.RequireUnusedID(tx, api.RoomKindLesson, input.ID); err != nil {
+			return nil, err
+		}
 		first := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&rows[0])
 		if errors.Is(first.Error, gorm.ErrForeignKeyViolated) {
 			return nil, apperror.NotFound("class %s does not exist", input.ClassID)
