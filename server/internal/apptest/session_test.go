@@ -104,6 +104,23 @@ func TestSignInThrottleSparesSameAccountAtAnotherAddress(t *testing.T) {
 	require.NoError(t, err)
 }
 
+func TestSignInThrottleCountsAnIPv6PrefixAsOneAddress(t *testing.T) {
+	h := startHarness(t)
+	signInFrom := func(forwardedAddress string) reply {
+		request, err := http.NewRequest(http.MethodPost, h.url+"/auth/sign-in", strings.NewReader(`{"email":"sofia@school.example","password":"wrong"}`))
+		require.NoError(t, err)
+		request.Header.Set("Content-Type", "application/json")
+		request.Header.Set("X-Forwarded-For", forwardedAddress)
+		return h.anonymous().send(request)
+	}
+	for range 10 {
+		signInFrom("2001:db8:0:1::1").requireCode(api.ErrorCodeInvalidCredentials)
+	}
+
+	signInFrom("2001:db8:0:1::2").requireCode(api.ErrorCodeRateLimited)
+	signInFrom("2001:db8:0:2::1").requireCode(api.ErrorCodeInvalidCredentials)
+}
+
 func TestRefreshReturnsSameSuccessorAfterLostResponse(t *testing.T) {
 	h := startHarness(t)
 	first := h.createUser(api.RoleStudent, "Sofia").refreshToken

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"net/netip"
 	"slices"
 	"strconv"
 	"strings"
@@ -25,6 +26,8 @@ import (
 const (
 	maxBodyBytes   = 256 << 10
 	requestTimeout = 10 * time.Second
+
+	ipv6SubscriberPrefixBits = 64
 )
 
 var validationOptions = &openapi3filter.Options{
@@ -145,7 +148,13 @@ func limitRequest(c *gin.Context) {
 	c.Next()
 }
 
-// getClientAddress returns the caller's IP address inside a generated operation's handler.
+// getClientAddress returns the key of the caller's rate limits, inside a generated operation's
+// handler: an IPv4 address, or an IPv6 prefix, because one subscriber has all of its addresses.
 func getClientAddress(ctx context.Context) string {
-	return ctx.Value(gin.ContextKey).(*gin.Context).ClientIP()
+	clientIP := ctx.Value(gin.ContextKey).(*gin.Context).ClientIP()
+	address, err := netip.ParseAddr(clientIP)
+	if err != nil || address.Unmap().Is4() {
+		return clientIP
+	}
+	return netip.PrefixFrom(address, ipv6SubscriberPrefixBits).Masked().String()
 }
