@@ -21,7 +21,7 @@ func newOperatorCommands() []*cobra.Command {
 		newCommandGroup("roster", "Load people and classes", newRosterImportCommand()),
 		newCommandGroup("user", "Manage one account", newUserCommands()...),
 		newCommandGroup("lessons", "Manage lessons", newOperatorCommand(
-			"reassign FROM_EMAIL TO_EMAIL", "Give a teacher's upcoming lessons to another teacher", 2, reassignLessons)),
+			"reassign FROM_EMAIL TO_EMAIL", "Give a teacher's upcoming lessons and unfinished homework to another teacher", 2, reassignLessons)),
 	}
 }
 
@@ -69,8 +69,9 @@ func reassignLessons(ctx context.Context, application *app.App, emails []string)
 	if err != nil {
 		return "", err
 	}
-	lessonCount, err := application.Administration.ReassignLessons(ctx, source, target)
-	return fmt.Sprintf("Lessons reassigned from %s to %s: %d", source.Email, target.Email, lessonCount), err
+	moved, err := application.Administration.ReassignLessons(ctx, source, target)
+	return fmt.Sprintf("Lessons reassigned from %s to %s: %d\nHomework reassigned: %d",
+		source.Email, target.Email, moved.LessonCount, moved.HomeworkCount), err
 }
 
 func findAccount(ctx context.Context, application *app.App, email string) (user.User, error) {

@@ -125,3 +125,21 @@ func TestFailedCommandNamesTheCauseAndPrintsNoReport(t *testing.T) {
 		require.Empty(t, output)
 	}
 }
+
+func TestErasureConfirmationCountsWhatStudentsLose(t *testing.T) {
+	db := configureSampleSchool(t)
+	require.NoError(t, db.Exec(`
+		WITH lesson AS (
+			INSERT INTO lessons (id, title, teacher_id, class_id, starts_at, ends_at, status)
+			SELECT gen_random_uuid(), 'Geometry', users.id, classes.id, now() - interval '2 hours', now() - interval '1 hour', 'ended'
+			FROM users, classes WHERE email = ? AND name = '7-А' RETURNING *
+		), recording AS (
+			INSERT INTO recordings (id, lesson_id, playback_id, status, created_at) SELECT id, id, id, 'ready', now() FROM lesson
+		)
+		INSERT INTO homework (id, author_id, class_id, title, body, due_at, created_at)
+		SELECT id, teacher_id, class_id, title, '', now(), now() FROM lesson`, teacherEmail).Error)
+
+	_, err := runOperatorCommand(t, "user", "erase", teacherEmail)
+
+	require.ErrorContains(t, err, "with their chat and boards: 1\nRecordings deleted: 1\nHomework that only mentors can grade")
+}

@@ -41,15 +41,40 @@ func newEraseCommand() *cobra.Command {
 	var isConfirmed bool
 	command := newAccountCommand("erase", "Permanently delete an account with its personal data and files",
 		func(ctx context.Context, application *app.App, account user.User) (string, error) {
-			if !isConfirmed {
-				return "", fmt.Errorf("this permanently erases %s (%s, %s); repeat the command with --yes",
-					account.DisplayName, account.Role, account.Email)
+			losses, err := describeSharedLosses(ctx, application, account)
+			if err != nil {
+				return "", err
 			}
-			return fmt.Sprintf("Erased %s. Remove its row from the roster, or the next import creates it again.", account.Email),
+			if !isConfirmed {
+				return "", fmt.Errorf("this permanently erases %s (%s, %s); repeat the command with --yes%s",
+					account.DisplayName, account.Role, account.Email, losses)
+			}
+			return fmt.Sprintf("Erased %s. Remove its row from the roster, or the next import creates it again.%s", account.Email, losses),
 				application.Administration.Erase(ctx, account)
 		})
 	command.Flags().BoolVar(&isConfirmed, "yes", false, "confirm the erasure")
 	return command
+}
+
+// describeSharedLosses returns one line for each thing that students lose with the account.
+func describeSharedLosses(ctx context.Context, application *app.App, account user.User) (string, error) {
+	shared, err := application.Administration.CountSharedData(ctx, account)
+	if err != nil {
+		return "", err
+	}
+	homeworkCount, err := application.Administration.CountUnfinishedHomework(ctx, account)
+	return formatCountLine("Lessons deleted with the account, with their chat and boards: %d", shared.LessonCount) +
+		formatCountLine("Recordings deleted: %d", shared.RecordingCount) +
+		formatCountLine("Homework attachments deleted: %d", shared.AttachmentCount) +
+		formatCountLine(`Homework that only mentors can grade unless "klasno lessons reassign" ran first: %d`, homeworkCount), err
+}
+
+// formatCountLine returns a new line of a report, or the empty string for a count of 0.
+func formatCountLine(format string, count int64) string {
+	if count == 0 {
+		return ""
+	}
+	return "\n" + fmt.Sprintf(format, count)
 }
 
 func issuePasswordLink(ctx context.Context, application *app.App, account user.User) (string, error) {
@@ -67,13 +92,14 @@ func deactivateAccount(ctx context.Context, application *app.App, account user.U
 	if err != nil {
 		return "", err
 	}
-	report := fmt.Sprintf("Deactivated %s.", account.Email)
-	if lessonCount > 0 {
-		report += fmt.Sprintf("\nLessons left without a teacher: %d. Run \"klasno lessons reassign\".", lessonCount)
+	homeworkCount, err := application.Administration.CountUnfinishedHomework(ctx, account)
+	if err != nil {
+		return "", err
 	}
-	if menteeCount > 0 {
-		report += fmt.Sprintf("\nStudents left without a mentor: %d. Import a roster with their new mentor_email.", menteeCount)
-	}
+	report := fmt.Sprintf("Deactivated %s.", account.Email) +
+		formatCountLine(`Lessons left without a teacher: %d. Run "klasno lessons reassign".`, lessonCount) +
+		formatCountLine(`Homework left without a teacher: %d. Run "klasno lessons reassign".`, homeworkCount) +
+		formatCountLine("Students left without a mentor: %d. Import a roster with their new mentor_email.", menteeCount)
 	return report, application.Administration.Deactivate(ctx, account)
 }
 

@@ -3,6 +3,7 @@ package app
 import (
 	"context"
 	"errors"
+	"slices"
 
 	"klasno/server/internal/auth"
 	"klasno/server/internal/chat"
@@ -61,8 +62,15 @@ func (a *App) wireCore() {
 	a.routes = append(a.routes, realtime.NewTimeRoute(a.Clock))
 	a.routes = append(a.routes, realtime.NewLifecycleRoutes(a.Lifecycle)...)
 	a.routes = append(a.routes, realtime.NewConversationRoutes(hands, reaction.NewService(a.Clock, a.Rooms), roomChat, a.Moderation)...)
-	a.jobs = append(a.jobs, jobs.Job{Name: "sweep-rooms", Schedule: "@every 3s", Run: func(ctx context.Context) error {
-		// Rooms go first, so that an evicted client is told why before its socket closes.
-		return errors.Join(a.Lifecycle.Sweep(ctx), a.Events.DisconnectRevoked(ctx))
-	}})
+	a.jobs = append(a.jobs, jobs.Job{Name: "sweep-rooms", Schedule: "@every 3s", Run: a.sweepRooms})
+}
+
+// sweepRooms applies the rooms' deadlines and ends the calls and sockets of revoked sessions. An
+// access token that has merely expired keeps both.
+func (a *App) sweepRooms(ctx context.Context) error {
+	revokedIDs, err := a.Sessions.ListRevokedSessions(ctx, slices.Concat(a.Events.ListSessionIDs(), a.Rooms.ListSessionIDs()))
+	// The rooms are swept after that read, so that an evicted client is told why before its socket closes.
+	err = errors.Join(err, a.Lifecycle.Sweep(ctx), a.Lifecycle.EvictSessions(ctx, revokedIDs))
+	a.Events.DisconnectSessions(revokedIDs)
+	return err
 }

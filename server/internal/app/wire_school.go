@@ -50,6 +50,7 @@ func (a *App) wireSchool() error {
 		Apps:             a.Config.Consultation,
 	}
 	a.jobs = append(a.jobs,
+		jobs.Job{Name: "publish-schedule-changes", Schedule: "@every 3s", Run: a.Lessons.PublishQueuedChanges},
 		jobs.Job{Name: "send-reminders", Schedule: "* * * * *", Run: reminder.NewService(a.DB, a.Clock, location).EnqueueDue},
 		jobs.Job{Name: "sweep-tokens", Schedule: "10 * * * *", Run: func(ctx context.Context) error {
 			return errors.Join(a.Sessions.DeleteExpiredSessions(ctx), a.PasswordLinks.DeleteExpired(ctx))

@@ -9,6 +9,7 @@ import (
 
 	"klasno/server/internal/api"
 	"klasno/server/internal/lesson"
+	"klasno/server/internal/postgres/postgrestest"
 )
 
 func startIn(delay time.Duration) func(*lesson.Lesson) {
@@ -73,6 +74,18 @@ func TestPublishesOpeningToEnrolledStudentsOnly(t *testing.T) {
 	expected := []api.LessonStatusEvent{{RoomID: f.ID, Status: api.LessonStatusLive}}
 	require.Equal(t, expected, drain[api.LessonStatusEvent](enrolled, "lesson:status"))
 	require.Empty(t, drain[api.LessonStatusEvent](unrelated, "lesson:status"))
+}
+
+func TestPublishesOpeningAfterADatabaseFaultInterruptedIt(t *testing.T) {
+	h := startHarness(t, map[string]string{"DATABASE_URL": postgrestest.CreateDatabase(t)})
+	f := h.createLesson(1)
+	student := f.students[0].connect()
+	require.NoError(t, h.DB.Exec("ALTER TABLE rooms ADD CONSTRAINT fault CHECK (false)").Error)
+	f.teacher.post(f.path+"/open", nil).requireCode(api.ErrorCodeInternal)
+
+	require.NoError(t, h.DB.Exec("ALTER TABLE rooms DROP CONSTRAINT fault").Error)
+
+	require.Equal(t, api.LessonStatusLive, receive[api.LessonStatusEvent](student, "lesson:status").Status)
 }
 
 func TestPublishesCancellationToWaitingStudent(t *testing.T) {

@@ -96,6 +96,17 @@ func TestErasureDeletesConsultationsThatTheUserAttendedAsAGuest(t *testing.T) {
 	h.requireNoTrace(student)
 }
 
+func TestErasureDeletesAnUnsentInvitationToTheUser(t *testing.T) {
+	h := startSchool(t)
+	h.mailbox.IsDown.Store(true)
+	student := h.createUser(api.RoleStudent, "Sofia Kravets", func(account *user.User) { account.Email = consultationGuestEmail })
+	h.createConsultation(time.Hour)
+
+	h.erase(student)
+
+	h.requireNoTrace(student)
+}
+
 func TestErasedTeacherLeavesNoPersonalDataOrRecordings(t *testing.T) {
 	h := startSchool(t)
 	f := h.holdLessonWith(h.createUser(api.RoleStudent, "Sofia Kravets"))

@@ -205,3 +205,20 @@ func TestRosterThatConflictsWithTheSchoolImportsNothing(t *testing.T) {
 	}
 	require.Equal(t, expectedRows, h.dumpDatabase())
 }
+
+func TestClassChangeIsAnnouncedToThoseWhoseLessonsChanged(t *testing.T) {
+	h := startImportedSchool(t)
+	h.planLesson("Geometry", "7-А", 24*time.Hour)
+	mentor := h.startSession("natalia@school.example").connect()
+	var recipients []*client
+	for _, email := range []string{sofiaEmail, "artem@school.example", "olena@school.example"} {
+		recipients = append(recipients, h.startSession(email).connect())
+	}
+
+	h.importRoster("email,name,role,classes", sofiaEmail+",Софія Кравець,student,7-Б", "artem@school.example,Артём Соколов,student,7-А")
+
+	for _, recipient := range recipients {
+		receive[api.Empty](recipient, "schedule:changed")
+	}
+	require.Empty(t, drain[api.Empty](mentor, "schedule:changed"))
+}

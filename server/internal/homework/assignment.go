@@ -81,7 +81,12 @@ func (s *Service) Save(ctx context.Context, author auth.Principal, id uuid.UUID,
 		if err := requireSameClass(tx, id, input.ClassID); err != nil {
 			return err
 		}
-		if err := s.uploads.Claim(tx, author.ID, input.FileIds); err != nil {
+		// Reassigned homework keeps the files that its previous author uploaded.
+		var attachedIDs []uuid.UUID
+		if err := tx.Raw("SELECT upload_id FROM homework_files WHERE homework_id = ?", id).Scan(&attachedIDs).Error; err != nil {
+			return err
+		}
+		if err := s.uploads.Claim(tx, author.ID, input.FileIds, attachedIDs...); err != nil {
 			return err
 		}
 		return replaceHomeworkFiles(tx, id, input.FileIds)

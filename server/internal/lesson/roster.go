@@ -19,7 +19,7 @@ type EnrollmentChange struct {
 }
 
 // SyncClassEnrollments makes the enrollments of the classes' lessons that have not ended equal to
-// the classes' members. Past lessons keep theirs.
+// the classes' members, and queues schedule:changed. Past lessons keep theirs.
 func SyncClassEnrollments(tx *gorm.DB, classIDs []uuid.UUID, now time.Time) (EnrollmentChange, error) {
 	var lessonIDs []uuid.UUID
 	err := tx.Raw(`
@@ -29,7 +29,15 @@ func SyncClassEnrollments(tx *gorm.DB, classIDs []uuid.UUID, now time.Time) (Enr
 	if err != nil {
 		return EnrollmentChange{}, err
 	}
-	return syncEnrollments(tx, lessonIDs)
+	// Queuing before and after reaches both the students who leave and those who join.
+	if err := queueScheduleChanges(tx, lessonIDs); err != nil {
+		return EnrollmentChange{}, err
+	}
+	change, err := syncEnrollments(tx, lessonIDs)
+	if err != nil {
+		return EnrollmentChange{}, err
+	}
+	return change, queueScheduleChanges(tx, lessonIDs)
 }
 
 // ListActiveTeacherIDs returns the teachers who have unfinished lessons.
@@ -46,12 +54,19 @@ func CountUnfinished(db *gorm.DB, teacherID uuid.UUID, now time.Time) (int64, er
 	return count, err
 }
 
-// ReassignUpcoming changes the teacher of the lessons that can still be opened, and returns their
-// number. A live lesson keeps its host.
-func ReassignUpcoming(db *gorm.DB, sourceID, targetID uuid.UUID, now time.Time) (int64, error) {
-	result := db.Exec("UPDATE lessons SET teacher_id = ? WHERE teacher_id = ? AND status = 'scheduled' AND ends_at > ?",
-		targetID, sourceID, now)
-	return result.RowsAffected, result.Error
+// ReassignUpcoming changes the teacher of the lessons that can still be opened, queues
+// schedule:changed and returns their number. A live lesson keeps its host.
+func ReassignUpcoming(tx *gorm.DB, sourceID, targetID uuid.UUID, now time.Time) (int64, error) {
+	var lessonIDs []uuid.UUID
+	err := tx.Raw("UPDATE lessons SET teacher_id = ? WHERE teacher_id = ? AND status = 'scheduled' AND ends_at > ? RETURNING id",
+		targetID, sourceID, now).Scan(&lessonIDs).Error
+	if err != nil || len(lessonIDs) == 0 {
+		return 0, err
+	}
+	if err := tx.Exec("INSERT INTO schedule_changes (user_id) VALUES (?)", sourceID).Error; err != nil {
+		return 0, err
+	}
+	return int64(len(lessonIDs)), queueScheduleChanges(tx, lessonIDs)
 }
 
 func syncEnrollments(tx *gorm.DB, lessonIDs postgres.UUIDArray) (EnrollmentChange, error) {

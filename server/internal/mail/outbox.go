@@ -57,3 +57,8 @@ func (o *Outbox) Enqueue(tx *gorm.DB, messages ...Message) error {
 	}
 	return nil
 }
+
+// DeleteQueued drops the unsent messages to recipient.
+func DeleteQueued(db *gorm.DB, recipient string) error {
+	return db.Delete(&outgoingMail{}, "recipient = ?", recipient).Error
+}

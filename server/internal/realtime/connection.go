@@ -49,7 +49,7 @@ func acceptConnection(client *socket.Socket, clock clockwork.Clock, routes map[s
 		routes:       routes,
 		onDisconnect: onDisconnect,
 		principal:    principal,
-		caller:       room.Caller{ID: principal.ID, DisplayName: principal.DisplayName, ConnectionID: string(client.Id())},
+		caller:       room.Caller{ID: principal.ID, SessionID: principal.SessionID, DisplayName: principal.DisplayName, ConnectionID: string(client.Id())},
 		limiters:     map[string]*rate.Limiter{},
 		violations:   rate.NewLimiter(violationLimit.PerSecond, violationLimit.Burst),
 	}

@@ -5,6 +5,7 @@ import (
 	"context"
 	"log/slog"
 	"net/http"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -93,26 +94,22 @@ func (s *Server) CloseConnection(connectionID string) {
 	}
 }
 
-// DisconnectRevoked closes the sockets whose session has been revoked since their handshake. An
-// access token that has merely expired keeps its socket.
-func (s *Server) DisconnectRevoked(ctx context.Context) error {
-	clientsBySession := map[uuid.UUID][]*socket.Socket{}
+// ListSessionIDs returns the session of each open socket.
+func (s *Server) ListSessionIDs() []uuid.UUID {
 	var sessionIDs []uuid.UUID
 	for _, client := range s.io.Sockets().Sockets().Values() {
-		sessionID := client.Data().(auth.Principal).SessionID
-		clientsBySession[sessionID] = append(clientsBySession[sessionID], client)
-		sessionIDs = append(sessionIDs, sessionID)
+		sessionIDs = append(sessionIDs, client.Data().(auth.Principal).SessionID)
 	}
-	if len(sessionIDs) == 0 {
-		return nil
-	}
-	revokedIDs, err := s.sessions.ListRevokedSessions(ctx, sessionIDs)
-	for _, sessionID := range revokedIDs {
-		for _, client := range clientsBySession[sessionID] {
+	return sessionIDs
+}
+
+// DisconnectSessions closes the sockets of the given sessions.
+func (s *Server) DisconnectSessions(sessionIDs []uuid.UUID) {
+	for _, client := range s.io.Sockets().Sockets().Values() {
+		if slices.Contains(sessionIDs, client.Data().(auth.Principal).SessionID) {
 			client.Disconnect(true)
 		}
 	}
-	return err
 }
 
 // Close closes every socket. Clients reconnect by themselves.

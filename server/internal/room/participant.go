@@ -12,6 +12,7 @@ import (
 // Caller is the sender of a socket event.
 type Caller struct {
 	ID           uuid.UUID
+	SessionID    uuid.UUID
 	DisplayName  string
 	ConnectionID string
 }
@@ -25,6 +26,7 @@ type Participant struct {
 	Role        api.ParticipantRole
 	SpaceID     uuid.UUID
 	DeviceID    uuid.UUID
+	SessionID   uuid.UUID
 	IsListener  bool
 	MuteCount   int
 	JoinedAt    time.Time

@@ -31,7 +31,7 @@ func (r *Room) Admit(ctx context.Context, caller Caller, command api.JoinCommand
 	}
 	row.DisplayName, row.Role, row.DeviceID, row.LeftAt = caller.DisplayName, role, command.DeviceID, nil
 	row.IsListener = command.IsListener != nil && *command.IsListener
-	row.ConnectionID = caller.ConnectionID
+	row.SessionID, row.ConnectionID = caller.SessionID, caller.ConnectionID
 	if len(r.Groups) > 0 && row.SpaceID == r.ID && !row.IsHost() {
 		row.SpaceID = r.findSmallestGroupID()
 	}

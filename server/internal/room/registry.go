@@ -94,6 +94,20 @@ func (g *Registry) CountPresent(roomID uuid.UUID) int {
 	return presentCount
 }
 
+// ListSessionIDs returns the session of everyone who is present in any room.
+func (g *Registry) ListSessionIDs() []uuid.UUID {
+	var sessionIDs []uuid.UUID
+	for _, roomID := range g.ListLoadedIDs() {
+		_ = g.WithRoom(roomID, func(room *Room) error { // a room that is not loaded has nobody
+			for _, participant := range room.ListPresent() {
+				sessionIDs = append(sessionIDs, participant.SessionID)
+			}
+			return nil
+		})
+	}
+	return sessionIDs
+}
+
 // ListLoadedIDs returns the rooms that are in memory.
 func (g *Registry) ListLoadedIDs() []uuid.UUID {
 	g.mutex.RLock()

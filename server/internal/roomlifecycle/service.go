@@ -37,6 +37,8 @@ type Service struct {
 	joinedRoomIDs sync.Map
 	// publishedCounts maps a room ID to the participant count that schedules were last sent.
 	publishedCounts sync.Map
+	// unappliedIDs holds, as keys, the rooms whose committed status the sweep still has to apply.
+	unappliedIDs sync.Map
 }
 
 // NewService returns a Service.

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"klasno/server/internal/api"
+	"klasno/server/internal/apperror"
 	"klasno/server/internal/auth"
 	"klasno/server/internal/event"
 	"klasno/server/internal/room"
@@ -39,16 +40,31 @@ func (s *Service) CancelLesson(ctx context.Context, principal auth.Principal, id
 }
 
 // ApplyStatus acts on the committed status of lessons or consultations: it prepares the room of a
-// live one, closes the room of an ended one, and publishes lesson:status.
+// live one, closes the room of an ended one, and publishes lesson:status. Sweep retries a failure.
 func (s *Service) ApplyStatus(ctx context.Context, roomIDs ...uuid.UUID) error {
 	// The status is committed, so its event must go out even if the caller has disconnected.
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), operationTimeout)
 	defer cancel()
 	var failures []error
 	for _, roomID := range roomIDs {
-		failures = append(failures, s.applyMeetingStatus(ctx, roomID))
+		err := s.applyMeetingStatus(ctx, roomID)
+		// A client that waits on an open socket does not poll, so it depends on this event.
+		if err != nil && !apperror.HasCode(err, api.ErrorCodeNotFound) {
+			s.unappliedIDs.Store(roomID, true)
+		}
+		failures = append(failures, err)
 	}
 	return errors.Join(failures...)
+}
+
+// takeUnappliedIDs empties unappliedIDs and returns what it held.
+func (s *Service) takeUnappliedIDs() []uuid.UUID {
+	var roomIDs []uuid.UUID
+	for roomID := range s.unappliedIDs.Range {
+		s.unappliedIDs.Delete(roomID)
+		roomIDs = append(roomIDs, roomID.(uuid.UUID))
+	}
+	return roomIDs
 }
 
 func (s *Service) applyMeetingStatus(ctx context.Context, roomID uuid.UUID) error {

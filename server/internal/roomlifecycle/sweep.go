@@ -49,7 +49,7 @@ func (s *Service) Sweep(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	statusErr := s.ApplyStatus(ctx, endedIDs...)
+	statusErr := s.ApplyStatus(ctx, append(endedIDs, s.takeUnappliedIDs()...)...)
 	var sweeps errgroup.Group
 	sweeps.SetLimit(maxConcurrentSweeps)
 	for _, roomID := range s.Rooms.ListLoadedIDs() {
@@ -139,9 +139,7 @@ func (s *Service) evictNonMembers(ctx context.Context, meeting room.Meeting) err
 		}
 		return nil
 	})
-	for spaceID, evictedIDs := range evictedIDsBySpace {
-		mediasync.LogFailure(ctx, meeting.ID, s.Media.RevokeAccess(ctx, spaceID, evictedIDs...))
-	}
+	s.revokeMediaAccess(ctx, meeting.ID, evictedIDsBySpace)
 	return err
 }
 

@@ -17,14 +17,15 @@ import (
 // MaxAttachmentCount limits the files of one homework or one submission.
 const MaxAttachmentCount = 5
 
-// Claim checks that ids are at most MaxAttachmentCount distinct uploads of ownerID. tx is the
-// transaction that attaches them: the update makes a concurrent sweep skip them.
-func (s *Service) Claim(tx *gorm.DB, ownerID uuid.UUID, ids []uuid.UUID) error {
+// Claim checks that ids are at most MaxAttachmentCount distinct uploads, each owned by ownerID or
+// among inheritedIDs. tx is the transaction that attaches them: the update makes a concurrent sweep
+// skip them.
+func (s *Service) Claim(tx *gorm.DB, ownerID uuid.UUID, ids []uuid.UUID, inheritedIDs ...uuid.UUID) error {
 	if len(ids) > MaxAttachmentCount {
 		return apperror.Invalid(api.ErrorCodeTooManyFiles, "fileIds has %d items; the limit is %d", len(ids), MaxAttachmentCount)
 	}
-	result := tx.Exec("UPDATE uploads SET last_used_at = ? WHERE owner_id = ? AND id = ANY(?)",
-		s.clock.Now(), ownerID, postgres.UUIDArray(ids))
+	result := tx.Exec("UPDATE uploads SET last_used_at = ? WHERE (owner_id = ? OR id = ANY(?)) AND id = ANY(?)",
+		s.clock.Now(), ownerID, postgres.UUIDArray(inheritedIDs), postgres.UUIDArray(ids))
 	if result.Error != nil {
 		return fmt.Errorf("claim uploads: %w", result.Error)
 	}
