@@ -28,7 +28,9 @@ function getDownloadsDirectory(): Directory {
 
 /** One directory per file, so that other apps show the original name. */
 function getDownloadedFile(file: RemoteFile): File {
-  return new File(getDownloadsDirectory(), file.id, file.name);
+  // Paths.join leaves characters such as "[" unescaped, for which Android's java.net.URI throws.
+  const directoryUri = Paths.join(getDownloadsDirectory(), file.id);
+  return new File(`${directoryUri}/${encodeURIComponent(file.name)}`);
 }
 
 /** A cancelled native task may never settle, so the abort itself rejects. */
