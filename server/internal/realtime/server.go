@@ -22,7 +22,10 @@ import (
 const (
 	maxMessageBytes = 64 << 10
 	pingInterval    = 10 * time.Second
-	eventTimeout    = 5 * time.Second
+	// pingTimeout must exceed pingInterval. Engine.IO arms it after sending a ping, so a fast pong
+	// leaves a stale timer, which only the next ping clears.
+	pingTimeout  = pingInterval + 2*time.Second
+	eventTimeout = 5 * time.Second
 	// compressionThresholdBytes compresses snapshots but not the frequent small events.
 	compressionThresholdBytes = 8 << 10
 )
@@ -44,7 +47,7 @@ func NewServer(clock clockwork.Clock, sessions *auth.Service) *Server {
 	options.SetTransports(types.NewSet(socket.WebSocket))
 	options.SetMaxHttpBufferSize(maxMessageBytes)
 	options.SetPingInterval(pingInterval)
-	options.SetPingTimeout(pingInterval)
+	options.SetPingTimeout(pingTimeout)
 	options.SetConnectTimeout(pingInterval)
 	options.SetPerMessageDeflate(&types.PerMessageDeflate{Threshold: compressionThresholdBytes})
 	// The handshake carries a bearer token and no cookie, so the origin grants nothing.
