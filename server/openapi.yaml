@@ -512,7 +512,20 @@ paths:
   /classes:
     get:
       operationId: listClasses
-      summary: Lists the school's classes. Teachers and mentors only.
+      summary: Lists the first 50 classes whose name contains search. Teachers and
+        mentors only.
+      parameters:
+        - name: search
+          in: query
+          allowEmptyValue: true
+          schema:
+            type: string
+            maxLength: 200
+        - name: selectedId
+          in: query
+          description: A class to return in `selected`, whether or not it is on the page.
+          schema:
+            $ref: "#/components/schemas/UUID"
       responses:
         "200":
           description: Classes by name.
@@ -1790,7 +1803,12 @@ components:
       type: object
       required:
         - classes
+        - hasMore
       properties:
+        hasMore:
+          type: boolean
+        selected:
+          $ref: "#/components/schemas/Class"
         classes:
           type: array
           items:

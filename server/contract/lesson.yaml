@@ -2,7 +2,18 @@ paths:
   /classes:
     get:
       operationId: listClasses
-      summary: Lists the school's classes. Teachers and mentors only.
+      summary: Lists the first 50 classes whose name contains search. Teachers and mentors only.
+      parameters:
+        - {
+            name: search,
+            in: query,
+            allowEmptyValue: true,
+            schema: { type: string, maxLength: 200 },
+          }
+        - name: selectedId
+          in: query
+          description: A class to return in `selected`, whether or not it is on the page.
+          schema: { $ref: '#/components/schemas/UUID' }
       responses:
         '200':
           description: Classes by name.
@@ -68,8 +79,10 @@ components:
         studentCount: { type: integer }
     ClassList:
       type: object
-      required: [classes]
+      required: [classes, hasMore]
       properties:
+        hasMore: { type: boolean }
+        selected: { $ref: '#/components/schemas/Class' }
         classes: { type: array, items: { $ref: '#/components/schemas/Class' } }
     LessonStatus: { type: string, enum: [scheduled, live, ended, cancelled] }
     SeriesScope:

@@ -19,6 +19,7 @@ CREATE TABLE classes (
     id   uuid PRIMARY KEY,
     name text NOT NULL UNIQUE
 );
+CREATE INDEX classes_order ON classes (length(substring(name FROM '^[0-9]*')), name);
 
 CREATE TABLE class_members (
     class_id uuid NOT NULL REFERENCES classes ON DELETE CASCADE,

@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
 
 import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
@@ -8,6 +8,9 @@ import { EmptyState } from './empty-state';
 import { ErrorState } from './error-state';
 import { SelectField } from './select-field';
 import { SkeletonList } from './skeleton';
+import { TextField } from './text-field';
+
+const MAX_SEARCH_LENGTH = 200;
 
 interface ClassPickerProps {
   value?: string;
@@ -18,10 +21,16 @@ interface ClassPickerProps {
 
 export function ClassPicker({ value, ...props }: ClassPickerProps): ReactNode {
   const t = useTranslation();
+  // Null until the user types, so the field stays once a search has shortened the list.
+  const [search, setSearch] = useState<string | null>(null);
+  const parameters = { search: search || undefined, selectedId: value || undefined };
   const query = useQuery({
-    queryKey: ['classes'],
-    queryFn: ({ signal }) => api.get('/classes', { signal }),
+    queryKey: ['classes', parameters],
+    queryFn: ({ signal }) => api.get('/classes', { query: parameters, signal }),
+    placeholderData: keepPreviousData,
+    meta: { persist: !search },
   });
+  const isSearchable = search !== null || query.data?.hasMore;
   const options = (query.data?.classes ?? []).map(({ id, name, studentCount }) => ({
     value: id,
     label: name,
@@ -29,7 +38,10 @@ export function ClassPicker({ value, ...props }: ClassPickerProps): ReactNode {
   }));
 
   function renderFallback(): ReactNode {
-    if (query.data) return <EmptyState icon="people-outline" title={t('common.noClasses')} />;
+    if (query.data) {
+      const title = t(search ? 'common.noMatchingClasses' : 'common.noClasses');
+      return <EmptyState icon="people-outline" title={title} />;
+    }
     if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
     return <SkeletonList rowCount={3} />;
   }
@@ -41,7 +53,20 @@ export function ClassPicker({ value, ...props }: ClassPickerProps): ReactNode {
       icon="people-outline"
       placeholder={t('common.chooseClass')}
       value={value}
+      valueLabel={query.data?.selected?.name}
       options={options}
+      header={
+        isSearchable && (
+          <TextField
+            isInSheet
+            icon="search-outline"
+            label={t('common.searchClasses')}
+            value={search ?? ''}
+            maxLength={MAX_SEARCH_LENGTH}
+            onChangeText={setSearch}
+          />
+        )
+      }
       fallback={renderFallback()}
     />
   );

@@ -15,6 +15,10 @@ interface SelectFieldProps<Value> {
   placeholder?: string;
   error?: string;
   disabled?: boolean;
+  /** Names `value` while it is not among `options`. */
+  valueLabel?: string;
+  /** Shown in the sheet above the options. */
+  header?: ReactNode;
   /** Shown in the sheet while `options` is empty. */
   fallback?: ReactNode;
 }
@@ -23,6 +27,8 @@ export function SelectField<Value extends string | number>({
   value,
   options,
   onChange,
+  valueLabel,
+  header,
   fallback,
   ...fieldProps
 }: SelectFieldProps<Value>): ReactNode {
@@ -31,10 +37,11 @@ export function SelectField<Value extends string | number>({
     <>
       <PickerField
         {...fieldProps}
-        valueLabel={options.find((option) => option.value === value)?.label}
+        valueLabel={options.find((option) => option.value === value)?.label ?? valueLabel}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={fieldProps.label}>
+        {header}
         {options.length === 0 ? (
           fallback
         ) : (

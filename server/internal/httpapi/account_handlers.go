@@ -50,10 +50,10 @@ func (h AccountHandlers) UpdateProfile(ctx context.Context, request UpdateProfil
 	return UpdateProfile200JSONResponse(account.ToAPI()), err
 }
 
-func (h AccountHandlers) ListClasses(ctx context.Context, _ ListClassesRequestObject) (ListClassesResponseObject, error) {
+func (h AccountHandlers) ListClasses(ctx context.Context, request ListClassesRequestObject) (ListClassesResponseObject, error) {
 	if err := auth.GetPrincipal(ctx).RequireStaff(); err != nil {
 		return nil, err
 	}
-	classes, err := h.Users.ListClasses(ctx)
-	return ListClasses200JSONResponse{Classes: classes}, err
+	page, err := h.Users.ListClasses(ctx, request.Params)
+	return ListClasses200JSONResponse(page), err
 }

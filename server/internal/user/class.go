@@ -6,7 +6,12 @@ import (
 	"github.com/google/uuid"
 
 	"klasno/server/internal/api"
+	"klasno/server/internal/text"
 )
+
+const classPageSize = 50
+
+const selectClasses = "SELECT id, name, (SELECT count(*) FROM class_members WHERE class_id = id) AS student_count FROM classes "
 
 // Class is a row of classes: a named list of students.
 type Class struct {
@@ -20,14 +25,19 @@ type ClassMember struct {
 	UserID  uuid.UUID `gorm:"primaryKey"`
 }
 
-// ListClasses returns every class by name.
-func (s *Service) ListClasses(ctx context.Context) ([]api.Class, error) {
+// ListClasses returns the first classes whose name contains the search text, in any case. Leading
+// numbers sort by value, so 9 precedes 10.
+func (s *Service) ListClasses(ctx context.Context, query api.ListClassesParams) (api.ClassList, error) {
+	db, search := s.db.WithContext(ctx), ""
+	if query.Search != nil {
+		search = text.Trim(*query.Search)
+	}
 	classes := []api.Class{}
-	err := s.db.WithContext(ctx).Raw(`
-		SELECT id, name, coalesce(student_count, 0) AS student_count
-		FROM classes
-		LEFT JOIN (SELECT class_id, count(*) AS student_count FROM class_members GROUP BY class_id) counts
-			ON class_id = id
-		ORDER BY length(substring(name FROM '^[0-9]*')), name`).Scan(&classes).Error
-	return classes, err
+	err := db.Raw(selectClasses+`WHERE strpos(lower(name), lower(?)) > 0
+		ORDER BY length(substring(name FROM '^[0-9]*')), name LIMIT ?`, search, classPageSize+1).Scan(&classes).Error
+	page := api.ClassList{Classes: classes[:min(len(classes), classPageSize)], HasMore: len(classes) > classPageSize}
+	if err == nil && query.SelectedID != nil {
+		err = db.Raw(selectClasses+"WHERE id = ?", query.SelectedID).Scan(&page.Selected).Error
+	}
+	return page, err
 }

@@ -31,6 +31,8 @@ export const common = defineNamespace({
     nextMonth: 'Next month',
     class: 'Class',
     chooseClass: 'Choose a class',
+    searchClasses: 'Find a class',
+    noMatchingClasses: 'No class has this name',
     noClasses: 'The school has no classes yet',
     studentCount: {
       one: '{{count}} student',
@@ -104,6 +106,8 @@ export const common = defineNamespace({
     nextMonth: 'Наступний місяць',
     class: 'Клас',
     chooseClass: 'Оберіть клас',
+    searchClasses: 'Знайти клас',
+    noMatchingClasses: 'Класу з такою назвою немає',
     noClasses: 'У школі ще немає класів',
     studentCount: {
       one: '{{count}} учень',
@@ -179,6 +183,8 @@ export const common = defineNamespace({
     nextMonth: 'Следующий месяц',
     class: 'Класс',
     chooseClass: 'Выберите класс',
+    searchClasses: 'Найти класс',
+    noMatchingClasses: 'Класса с таким названием нет',
     noClasses: 'В школе пока нет классов',
     studentCount: {
       one: '{{count}} ученик',
