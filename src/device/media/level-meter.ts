@@ -23,6 +23,7 @@ export async function startLevelMeter(
   onAmplitude: (amplitude: number) => void,
 ): Promise<LevelMeter> {
   await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+  // eslint-disable-next-line import/namespace -- AudioModule is a native object, not a namespace.
   const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
   let timer: ReturnType<typeof setInterval> | undefined;
 

@@ -61,6 +61,7 @@ export function OpenLobby({ roomId, details, nowMs, onAdmit }: OpenLobbyProps): 
   );
   useEffect(() => {
     if (isAdmitted) handleAdmission();
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency.
   }, [isAdmitted]);
 
   if (!hasStarted) return null;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import { assert, property, shuffledSubarray } from 'fast-check';
 import { VideoQuality } from 'livekit-client';
 
 import { MAX_VIDEO_COUNT, selectVideos } from './subscriptions';
@@ -20,10 +20,10 @@ test('receives each camera at the layer of its tile', () => {
 });
 
 test('keeps the host among at most six cameras, in any tile order', () => {
-  const tiles = fc.shuffledSubarray([host, ...students], { minLength: 9 });
+  const tiles = shuffledSubarray([host, ...students], { minLength: 9 });
 
-  fc.assert(
-    fc.property(tiles, (requests) => {
+  assert(
+    property(tiles, (requests) => {
       const actual = selectVideos(requests, 'all');
       expect([actual.size, actual.has('host')]).toEqual([MAX_VIDEO_COUNT, true]);
     }),

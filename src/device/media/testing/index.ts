@@ -1,11 +1,10 @@
 // The real phone adapters and the real media SDK, over fake native modules and fake signalling.
-import './fake-native-modules';
+import { phone } from './fake-native-modules';
 
 import { waitFor } from '@testing-library/react-native';
 
 import { createMediaAdapters } from '..';
 import { mediaServer } from './fake-media-server';
-import { phone } from './fake-native-modules';
 import { webRtc } from './fake-webrtc-module';
 
 export { mediaServer, phone, webRtc };
