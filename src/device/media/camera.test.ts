@@ -85,6 +85,18 @@ describe('a selected background', () => {
     expect(webRtc.hasSentRawVideo).toBe(false);
   });
 
+  test('covers a running camera while the segmentation model is loading', async () => {
+    const session = await startCall();
+    let finishLoading = () => {};
+    phone.modelLoaded = new Promise((resolve) => (finishLoading = resolve));
+
+    void session.setBackground('blur');
+
+    await waitUntil(() =>
+      expect(webRtc.getSentTrack('video')?.processors).toEqual(PROCESSORS),
+    ).finally(finishLoading);
+  });
+
   test("passes a preset picture's file to the native module", async () => {
     await startLobby({ background: 'space' });
 

@@ -36,13 +36,15 @@ export async function openCamera({ facing, ...format }: CameraOptions): Promise<
     const effects = getBackgroundEffects();
     if (!effects) throw new Error('the native module BackgroundEffects is not in this build');
 
+    // The processor is attached first: it covers the frame while setBackground loads the model.
+    if (!hasProcessor) {
+      track._setVideoEffects([PROCESSOR_NAME]);
+      hasProcessor = true;
+      // _setVideoEffects returns nothing. WebRTC's native calls run in order on one queue, so the
+      // processor is attached once a later call has been answered.
+      await mediaDevices.enumerateDevices();
+    }
     await effects.setBackground(effect.mode, effect.mode === 'image' ? effect.uri : null);
-    if (hasProcessor) return;
-    track._setVideoEffects([PROCESSOR_NAME]);
-    hasProcessor = true;
-    // _setVideoEffects returns nothing. WebRTC's native calls run in order on one queue, so the
-    // processor is attached once a later call has been answered.
-    await mediaDevices.enumerateDevices();
   }
 
   return { ...createCapture(stream), stream: stream as unknown as MediaStream, setEffect };

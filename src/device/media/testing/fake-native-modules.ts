@@ -12,11 +12,14 @@ function createInitialState() {
     deniedDevices: [] as string[],
     hasEffectsModule: true,
     canDecodePictures: true,
+    /** The effects module answers when this resolves. */
+    modelLoaded: Promise.resolve(),
     canStartAudioSession: true,
     background: null as { mode: string; uri: string | null } | null,
     /** The last configuration of the audio session, in the platform's own terms. */
     audioConfiguration: {} as Record<string, any>,
     meterFiles: new Set<string>(),
+    meterOptions: {} as Record<string, unknown>,
   };
 }
 
@@ -89,7 +92,9 @@ jest.mock('expo-camera', () => {
 });
 
 jest.mock('expo-audio', () => ({
-  RecordingPresets: { HIGH_QUALITY: {} },
+  RecordingPresets: {
+    HIGH_QUALITY: { ios: { outputFormat: 'aac ' }, android: { outputFormat: 'mpeg4' } },
+  },
   setAudioModeAsync: async () => undefined,
   AudioModule: {
     AudioRecorder: class {
@@ -98,6 +103,10 @@ jest.mock('expo-audio', () => ({
       prepareToRecordAsync = async () => mockPhone.meterFiles.add(this.uri);
       getStatus = () => ({ metering: -27 });
       release = () => undefined;
+
+      constructor(options: Record<string, unknown>) {
+        mockPhone.meterOptions = options;
+      }
 
       record() {
         this.isRecording = true;
@@ -132,6 +141,7 @@ jest.mock('../../../../modules/background-effects', () => ({
     mockPhone.hasEffectsModule
       ? {
           async setBackground(mode: string, uri: string | null) {
+            await mockPhone.modelLoaded;
             if (uri && !mockPhone.canDecodePictures) throw new Error(`cannot decode ${uri}`);
             mockPhone.background = { mode, uri };
           },
