@@ -43,6 +43,12 @@ describe('the level meter', () => {
     expect(session.store.getState().isMicOn).toBe(false);
   });
 
+  test("creates its recorder with the platform's audio format", async () => {
+    await startLobby();
+
+    expect(phone.meterOptions.outputFormat).toBe(Platform.OS === 'ios' ? 'aac ' : 'mpeg4');
+  });
+
   test('deletes its recording', async () => {
     const session = await startLobby();
     expect(phone.meterFiles.size).toBe(1);

@@ -1,13 +1,18 @@
 import { AudioModule, RecordingPresets, setAudioModeAsync } from 'expo-audio';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { LevelMeter } from '@/lib/adapters/media';
 
 const SAMPLE_INTERVAL_MS = 100;
 
-// The constructor takes these values as they are, without the preset's per-platform overrides.
+const PRESET = RecordingPresets.HIGH_QUALITY;
+
+// Unlike useAudioRecorder, the constructor does not merge the preset's per-platform values, which
+// hold the audio format.
 const RECORDING_OPTIONS = {
-  ...RecordingPresets.HIGH_QUALITY,
+  ...PRESET,
+  ...(Platform.OS === 'ios' ? PRESET.ios : PRESET.android),
   numberOfChannels: 1,
   bitRate: 32_000,
   isMeteringEnabled: true,
@@ -40,7 +45,7 @@ export async function startLevelMeter(
   }
 
   try {
-    await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+    await recorder.prepareToRecordAsync();
     recorder.record();
   } catch (error) {
     await stop();
