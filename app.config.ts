@@ -18,7 +18,6 @@ const BLOCKED_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
-  'WRITE_EXTERNAL_STORAGE',
 ];
 
 interface BuildSettings {

@@ -19,6 +19,20 @@ const REMOVED_COMPONENTS = {
 /** Without these, the store hides the app from devices that could join as listeners. */
 const OPTIONAL_FEATURES = ['camera', 'camera.autofocus', 'microphone', 'bluetooth'];
 
+/** expo-image-picker's camera refuses to start without this permission before Android 10. */
+const LEGACY_CAMERA_PERMISSION = {
+  'android:name': 'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android:maxSdkVersion': '28',
+  'tools:replace': 'android:maxSdkVersion',
+};
+
+function limitStoragePermission({ manifest }) {
+  const others = (manifest['uses-permission'] ?? []).filter(
+    ({ $ }) => $['android:name'] !== LEGACY_CAMERA_PERMISSION['android:name'],
+  );
+  manifest['uses-permission'] = [...others, { $: LEGACY_CAMERA_PERMISSION }];
+}
+
 function updateManifest(androidManifest) {
   AndroidConfig.Manifest.ensureToolsAvailable(androidManifest);
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(androidManifest);
@@ -46,10 +60,14 @@ async function copyNotificationIcon({ projectRoot, platformProjectRoot }) {
   );
 }
 
-/** Removes telemetry, makes the call's hardware optional and adds the call notification's icon. */
+/**
+ * Removes telemetry, makes the call's hardware optional, limits the storage permission and adds the
+ * call notification's icon.
+ */
 module.exports = function withAndroidCall(config) {
   const configWithManifest = withAndroidManifest(config, (modConfig) => {
     updateManifest(modConfig.modResults);
+    limitStoragePermission(modConfig.modResults);
     return modConfig;
   });
   return withDangerousMod(configWithManifest, [

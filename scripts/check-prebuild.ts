@@ -149,7 +149,12 @@ describe('Android', () => {
       'RECORD_AUDIO',
       'VIBRATE',
       'WAKE_LOCK',
+      'WRITE_EXTERNAL_STORAGE',
     ]);
+  });
+
+  test('requests storage only before Android 10, where taking a photo needs it', () => {
+    assert.match(readManifest(), /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
   });
 
   test('declares the call service with both of its types', () => {
