@@ -9,7 +9,8 @@ import { createDatabaseIfMissing, getDevDatabaseUrl } from '../stack/database';
 import { buildMediaServer, buildProgram, getProgramPath } from '../stack/go-builds';
 import { clipDirectory, devDirectory, devStateDirectory, rootDirectory } from '../stack/paths';
 import { runCommand } from '../stack/run-command';
-import { Service } from '../stack/service';
+import { isUrlReady, Service } from '../stack/service';
+import { waitUntil } from '../stack/wait-until';
 import { expoCliPath, expoEnvironment, preparePublicFiles } from '../stack/web-preview';
 import { checkPrerequisites } from './prerequisites';
 import { type LauncherSettings, readSettings } from './settings';
@@ -44,7 +45,7 @@ async function seedDatabase(backend: Backend): Promise<URL> {
 function printAddresses(backend: Backend, settings: LauncherSettings, guestLink: URL): void {
   const previewUrl = `http://localhost:${settings.expoPort}`;
   const appLine = settings.isPhone
-    ? `Phone         open the development build and scan the code below`
+    ? `Phone         open the development build and scan Expo's QR code`
     : `App           ${previewUrl}`;
   console.log(`
   ${appLine}
@@ -113,8 +114,11 @@ async function main(): Promise<number> {
       logDirectory,
     }).start();
   }
-  printAddresses(backend, settings, guestLink);
-  return runExpo(backend, settings);
+  const expoExit = runExpo(backend, settings);
+  const statusUrl = `http://localhost:${settings.expoPort}/status`;
+  const expoReady = waitUntil('Expo', () => isUrlReady(statusUrl), Infinity);
+  void expoReady.then(() => printAddresses(backend, settings, guestLink));
+  return expoExit;
 }
 
 // process.exit runs the exit handlers, which end every child process.
