@@ -6,10 +6,8 @@ import (
 	"sync/atomic"
 	"time"
 
-	"github.com/go-logr/logr"
 	"github.com/google/uuid"
 	"github.com/livekit/protocol/livekit"
-	"github.com/livekit/protocol/logger"
 	lksdk "github.com/livekit/server-sdk-go/v2"
 	"github.com/pion/webrtc/v4"
 	pionmedia "github.com/pion/webrtc/v4/pkg/media"
@@ -27,8 +25,6 @@ var (
 	// vp8KeyFrameHeader declares a 320x180 key frame. The media server forwards without decoding.
 	vp8KeyFrameHeader = []byte{0x10, 0x02, 0x00, 0x9d, 0x01, 0x2a, 0x40, 0x01, 0xb4, 0x00}
 )
-
-func init() { lksdk.SetLogger(logger.LogRLogger(logr.Discard())) }
 
 // mediaPeer is a real media connection that subscribes to everything that it can.
 type mediaPeer struct {

@@ -67,13 +67,14 @@ func TestAudioAndVideoStayInGroup(t *testing.T) {
 	sender := f.clients[0]
 	senderPeer, partnerPeer, otherGroupPeer := sender.connectMedia(), f.clients[1].connectMedia(), f.clients[2].connectMedia()
 
+	// One track at a time, so that the SDK's negotiations do not overlap.
 	senderPeer.publishAudio()
+	partnerPeer.waitUntilReceived(sender, webrtc.RTPCodecTypeAudio)
 	senderPeer.publishVideo()
+	partnerPeer.waitUntilReceived(sender, webrtc.RTPCodecTypeVideo)
 
-	for _, kind := range []webrtc.RTPCodecType{webrtc.RTPCodecTypeAudio, webrtc.RTPCodecTypeVideo} {
-		partnerPeer.waitUntilReceived(sender, kind)
-		require.False(t, otherGroupPeer.hasReceived(sender, kind))
-	}
+	require.False(t, otherGroupPeer.hasReceived(sender, webrtc.RTPCodecTypeAudio))
+	require.False(t, otherGroupPeer.hasReceived(sender, webrtc.RTPCodecTypeVideo))
 	require.Empty(t, otherGroupPeer.room.GetRemoteParticipants())
 }
 

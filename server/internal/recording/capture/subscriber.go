@@ -13,7 +13,6 @@ import (
 
 	"github.com/livekit/protocol/auth"
 	"github.com/livekit/protocol/livekit"
-	"github.com/livekit/protocol/logger"
 	lksdk "github.com/livekit/server-sdk-go/v2"
 	"github.com/pion/rtcp"
 	"github.com/pion/webrtc/v4"
@@ -26,9 +25,6 @@ const (
 	connectTimeout = 10 * time.Second
 	tokenTTL       = 2 * time.Minute
 )
-
-// The SDK's default logger prints every ICE state change to standard error.
-func init() { lksdk.SetLogger(logger.GetDiscardLogger()) }
 
 // Destination says what a Subscriber records and where.
 type Destination struct {
