@@ -1,8 +1,10 @@
 package apptest
 
 import (
+	"errors"
 	"net/http"
 	"os"
+	"path/filepath"
 	"testing"
 
 	"github.com/google/uuid"
@@ -62,6 +64,23 @@ func TestRecordingIsRefusedWhenDiskIsNearlyFull(t *testing.T) {
 	f.setRecording(true).requireCode(api.ErrorCodeRecordingStorageFull)
 
 	assert.Empty(t, f.teacher.listRecordingIDs(""))
+}
+
+func TestRecordingStopsWithAReasonWhenItsStorageFails(t *testing.T) {
+	h := startHarness(t, normalRenderPriority)
+	f := h.startLesson(0)
+	// The segment root is a symbolic link, so that one rename can replace it with a file.
+	segmentRoot, filePath := filepath.Dir(h.Recordings.GetSegmentDirectory(uuid.Nil)), filepath.Join(h.Config.DataDirectory, "file")
+	targetDirectory := filepath.Join(filepath.Dir(segmentRoot), "target")
+	require.NoError(t, errors.Join(
+		os.MkdirAll(targetDirectory, 0o700), os.Symlink(targetDirectory, segmentRoot), os.WriteFile(filePath, nil, 0o600)))
+	f.startRecording()
+	receive[api.RecordingEvent](f.host, "recording:state")
+
+	require.NoError(t, os.Rename(filePath, segmentRoot))
+
+	expected := api.RecordingEvent{RoomID: f.ID, IsRecording: false, StopReason: new(api.ErrorCodeUnavailable)}
+	assert.Equal(t, expected, receive[api.RecordingEvent](f.host, "recording:state"))
 }
 
 func TestRecordingShowsNoIndicatorWhenRecorderCannotJoin(t *testing.T) {

@@ -18,6 +18,10 @@ import (
 	"klasno/server/internal/room"
 )
 
+// commandTimeout replaces a socket event's shorter one, because joining and leaving the media room
+// are slow on a busy host. The app waits 15 seconds for an acknowledgement.
+const commandTimeout = 12 * time.Second
+
 // Recorder starts and stops the capture of lessons. A room's indicator is on from before the first
 // subscription until after the last packet.
 type Recorder struct {
@@ -48,6 +52,8 @@ func NewRecorder(library *Library, queue *RenderQueue, rooms *room.Registry) *Re
 // SetRecording starts or stops the recording of a lesson, for its host. Repeating it changes nothing.
 func (r *Recorder) SetRecording(ctx context.Context, caller room.Caller, command api.RecordingCommand) error {
 	<-r.recovered
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), commandTimeout)
+	defer cancel()
 	if err := r.rooms.WithHost(caller, command.RoomID, func(*room.Room, *room.Participant) error { return nil }); err != nil {
 		return err
 	}
