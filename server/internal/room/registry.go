@@ -33,7 +33,8 @@ func NewRegistry(db *gorm.DB, clock clockwork.Clock, events event.Publisher) *Re
 	return &Registry{db: db, clock: clock, events: events, rooms: map[uuid.UUID]*Room{}}
 }
 
-// WithMeeting runs action on the room of meeting, which it loads or creates first.
+// WithMeeting runs action on the room of meeting, which it loads or creates first. It keeps the
+// results of ReadCached, so action must not write a tool's tables.
 func (g *Registry) WithMeeting(ctx context.Context, meeting Meeting, action func(*Room) error) error {
 	room := g.getOrAddRoom(meeting.ID)
 	room.mutex.Lock()
@@ -49,6 +50,23 @@ func (g *Registry) WithMeeting(ctx context.Context, meeting Meeting, action func
 
 // WithRoom runs action on a loaded room, or returns not_in_room.
 func (g *Registry) WithRoom(roomID uuid.UUID, action func(*Room) error) error {
+	return g.lockRoom(roomID, func(room *Room) error {
+		clear(room.readCache)
+		defer clear(room.readCache)
+		return action(room)
+	})
+}
+
+// FindMeeting returns the meeting of a loaded room, as the last join or sweep read it.
+func (g *Registry) FindMeeting(roomID uuid.UUID) (meeting Meeting, exists bool) {
+	exists = g.lockRoom(roomID, func(room *Room) error {
+		meeting = room.Meeting
+		return nil
+	}) == nil
+	return meeting, exists
+}
+
+func (g *Registry) lockRoom(roomID uuid.UUID, action func(*Room) error) error {
 	g.mutex.RLock()
 	room := g.rooms[roomID]
 	g.mutex.RUnlock()
@@ -87,7 +105,7 @@ func (g *Registry) WithHost(caller Caller, roomID uuid.UUID, action func(*Room, 
 // CountPresent returns the number of people in a room, and 0 if it is not open.
 func (g *Registry) CountPresent(roomID uuid.UUID) int {
 	presentCount := 0
-	_ = g.WithRoom(roomID, func(room *Room) error {
+	_ = g.lockRoom(roomID, func(room *Room) error {
 		presentCount = len(room.ListPresent())
 		return nil
 	})
@@ -140,7 +158,7 @@ func (g *Registry) getOrAddRoom(roomID uuid.UUID) *Room {
 	g.mutex.Lock()
 	defer g.mutex.Unlock()
 	if g.rooms[roomID] == nil {
-		g.rooms[roomID] = &Room{ID: roomID, db: g.db, clock: g.clock, events: g.events}
+		g.rooms[roomID] = &Room{ID: roomID, db: g.db, clock: g.clock, events: g.events, readCache: map[string]any{}}
 		metrics.RoomCount.Set(float64(len(g.rooms)))
 	}
 	return g.rooms[roomID]

@@ -37,6 +37,7 @@ type Room struct {
 
 	mutex         sync.Mutex
 	isLoaded      bool
+	readCache     map[string]any
 	hostAwaySince *time.Time
 	db            *gorm.DB
 	clock         clockwork.Clock

@@ -64,13 +64,25 @@ func (s *Service) getOwnMeeting(ctx context.Context, participantID, roomID uuid.
 	return meeting, err
 }
 
-// withOwnRoom runs action on a live room that participantID may attend.
-func (s *Service) withOwnRoom(ctx context.Context, participantID, roomID uuid.UUID, action func(*room.Room) error) error {
+// getLiveMeeting admits from the loaded room, which the sweep keeps current, so that a whole school
+// can join without a query each. Only the database refuses.
+func (s *Service) getLiveMeeting(ctx context.Context, participantID, roomID uuid.UUID) (room.Meeting, error) {
+	if meeting, exists := s.Rooms.FindMeeting(roomID); exists && meeting.RequireLive() == nil {
+		if _, err := meeting.GetRole(participantID); err == nil {
+			return meeting, nil
+		}
+	}
 	meeting, err := s.getOwnMeeting(ctx, participantID, roomID)
 	if err != nil {
-		return err
+		return room.Meeting{}, err
 	}
-	if err := meeting.RequireLive(); err != nil {
+	return meeting, meeting.RequireLive()
+}
+
+// withOwnRoom runs action on a live room that participantID may attend.
+func (s *Service) withOwnRoom(ctx context.Context, participantID, roomID uuid.UUID, action func(*room.Room) error) error {
+	meeting, err := s.getLiveMeeting(ctx, participantID, roomID)
+	if err != nil {
 		return err
 	}
 	return s.Rooms.WithMeeting(ctx, meeting, func(current *room.Room) error {

@@ -34,14 +34,16 @@ func NewService(db *gorm.DB, clock clockwork.Clock, rooms *room.Registry) *Servi
 }
 
 // AddToSnapshot adds the board of viewer's space, with the first page of its strokes.
-func (s *Service) AddToSnapshot(ctx context.Context, current *room.Room, viewer *room.Participant, snapshot *api.RoomSnapshot) error {
-	db := s.db.WithContext(ctx)
-	board, err := loadBoard(db, current.ID, viewer.SpaceID)
-	if err != nil {
-		return err
-	}
-	changes, err := listChanges(db, board, 0)
-	snapshot.Board = &api.BoardState{OpenedAt: board.OpenedAt, Changes: changes}
+func (s *Service) AddToSnapshot(ctx context.Context, current *room.Room, viewer *room.Participant, snapshot *api.RoomSnapshot) (err error) {
+	snapshot.Board, err = room.ReadCached(current, "board:"+viewer.SpaceID.String(), func() (*api.BoardState, error) {
+		db := s.db.WithContext(ctx)
+		board, err := loadBoard(db, current.ID, viewer.SpaceID)
+		if err != nil {
+			return nil, err
+		}
+		changes, err := listChanges(db, board, 0)
+		return &api.BoardState{OpenedAt: board.OpenedAt, Changes: changes}, err
+	})
 	return err
 }
 

@@ -64,16 +64,17 @@ func (s *Service) Lower(ctx context.Context, current *room.Room, participantID u
 
 // PublishHands sends the list to every space. Call it under the room's lock.
 func (s *Service) PublishHands(ctx context.Context, current *room.Room) error {
-	hands, err := s.listHands(ctx, current)
+	hands, err := s.listHands(ctx, current.ID)
 	if err == nil {
-		current.PublishToAll("hand", api.HandsEvent{RoomID: current.ID, Hands: hands})
+		current.PublishToAll("hand", api.HandsEvent{RoomID: current.ID, Hands: selectPresent(current, hands)})
 	}
 	return err
 }
 
 // AddToSnapshot is a room.Hooks function.
-func (s *Service) AddToSnapshot(ctx context.Context, current *room.Room, _ *room.Participant, snapshot *api.RoomSnapshot) (err error) {
-	snapshot.Hands, err = s.listHands(ctx, current)
+func (s *Service) AddToSnapshot(ctx context.Context, current *room.Room, _ *room.Participant, snapshot *api.RoomSnapshot) error {
+	hands, err := room.ReadCached(current, "hands", func() ([]api.Hand, error) { return s.listHands(ctx, current.ID) })
+	snapshot.Hands = selectPresent(current, hands)
 	return err
 }
 
@@ -88,12 +89,16 @@ func (s *Service) applyChange(ctx context.Context, current *room.Room, statement
 	return s.PublishHands(ctx, current)
 }
 
-// listHands omits participants whose connection has timed out; their hand returns with them.
-func (s *Service) listHands(ctx context.Context, current *room.Room) ([]api.Hand, error) {
+func (s *Service) listHands(ctx context.Context, roomID uuid.UUID) ([]api.Hand, error) {
 	hands := []api.Hand{}
-	err := s.db.WithContext(ctx).Raw("SELECT participant_id, raised_at FROM hands WHERE room_id = ? ORDER BY sequence", current.ID).Scan(&hands).Error
-	return slices.DeleteFunc(hands, func(hand api.Hand) bool {
+	err := s.db.WithContext(ctx).Raw("SELECT participant_id, raised_at FROM hands WHERE room_id = ? ORDER BY sequence", roomID).Scan(&hands).Error
+	return hands, err
+}
+
+// selectPresent omits participants whose connection has timed out; their hand returns with them.
+func selectPresent(current *room.Room, hands []api.Hand) []api.Hand {
+	return slices.DeleteFunc(slices.Clone(hands), func(hand api.Hand) bool {
 		participant := current.FindParticipant(hand.ParticipantID)
 		return participant == nil || !participant.IsPresent()
-	}), err
+	})
 }

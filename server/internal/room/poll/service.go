@@ -28,7 +28,9 @@ func NewService(db *gorm.DB, clock clockwork.Clock, rooms *room.Registry) *Servi
 
 // AddToSnapshot adds the room's latest poll as viewer may see it.
 func (s *Service) AddToSnapshot(ctx context.Context, current *room.Room, viewer *room.Participant, snapshot *api.RoomSnapshot) error {
-	latest, err := findLatestPoll(s.db.WithContext(ctx), "room_id = ?", current.ID)
+	latest, err := room.ReadCached(current, "poll", func() (*poll, error) {
+		return findLatestPoll(s.db.WithContext(ctx), "room_id = ?", current.ID)
+	})
 	if latest != nil {
 		snapshot.Poll = new(latest.toAPI(viewer))
 	}

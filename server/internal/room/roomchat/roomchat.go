@@ -68,7 +68,9 @@ func (s *Service) DeleteMessage(ctx context.Context, caller room.Caller, command
 }
 
 // AddToSnapshot is a room.Hooks function.
-func (s *Service) AddToSnapshot(ctx context.Context, _ *room.Room, viewer *room.Participant, snapshot *api.RoomSnapshot) (err error) {
-	snapshot.Chat, err = s.messages.ListPage(ctx, viewer.SpaceID, chat.LatestSequence)
+func (s *Service) AddToSnapshot(ctx context.Context, current *room.Room, viewer *room.Participant, snapshot *api.RoomSnapshot) (err error) {
+	snapshot.Chat, err = room.ReadCached(current, "chat:"+viewer.SpaceID.String(), func() (api.ChatPage, error) {
+		return s.messages.ListPage(ctx, viewer.SpaceID, chat.LatestSequence)
+	})
 	return err
 }

@@ -55,7 +55,7 @@ type sharedVideo struct {
 
 // AddToSnapshot adds the room's shared video, if any.
 func (s *Service) AddToSnapshot(ctx context.Context, current *room.Room, _ *room.Participant, snapshot *api.RoomSnapshot) error {
-	video, err := s.findVideo(ctx, current.ID)
+	video, err := room.ReadCached(current, "video", func() (*sharedVideo, error) { return s.findVideo(ctx, current.ID) })
 	if err != nil || video == nil {
 		return err
 	}
