@@ -113,6 +113,9 @@ test('teacher', async ({ school, openClient }) => {
   await page.getByRole('button', { name: homework.waiting.title }).click();
   await expect(page.getByText('Not submitted')).toBeVisible();
   await client.capture('students');
+  await client.captureOverlay('delete', {
+    trigger: page.getByRole('button', { name: 'Delete homework' }),
+  });
   await page.getByRole('button', { name: student.displayName }).click();
   await expect(page.getByRole('textbox', { name: 'Grade' })).toBeVisible();
   await client.capture('review');

@@ -34,6 +34,12 @@ test('mentor', async ({ school, openClient }) => {
   await client.capture('thread');
 });
 
+test('student without a mentor', async ({ school, openClient }) => {
+  const client = await openClient(await school.createUser(), { path: '/mentor' });
+  await expect(client.page.getByText('You have no mentor yet')).toBeVisible();
+  await client.capture('no-mentor');
+});
+
 test('teacher', async ({ school, openClient }) => {
   const client = await openClient(await school.createUser({ role: 'teacher' }), {
     path: '/mentor',

@@ -151,6 +151,7 @@ test('recording in the room', async ({ school, openClient }) => {
   await host.joinLesson(lesson);
   await pressTool(host, 'Start recording');
   await expect(host.page.getByLabel('This lesson is being recorded')).toBeVisible();
+  await expect(host.page.getByTestId('snackbar')).toBeHidden();
   await host.page.getByTestId('tools-button').click();
   await host.capture('room-tools');
 

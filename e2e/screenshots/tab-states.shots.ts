@@ -1,0 +1,38 @@
+import type { Route } from '@playwright/test';
+
+import { expect, test } from '../harness';
+import { createThread } from '../support/mentor-chat';
+
+const TABS = [
+  { name: 'recordings', endpoint: '/recordings' },
+  { name: 'homework', endpoint: '/homework' },
+  { name: 'mentor', endpoint: '/mentor-threads' },
+];
+
+for (const { name, endpoint } of TABS) {
+  test(`${name} loading, failed and offline`, async ({ school, stack, openClient }) => {
+    const { student } = await createThread(school);
+    const pattern = `${stack.apiUrl}${endpoint}*`;
+    const pendingRoutes: Route[] = [];
+    const client = await openClient(student, {
+      path: `/${name}`,
+      beforeLoad: (context) => context.route(pattern, (route) => pendingRoutes.push(route)),
+    });
+    await client.capture(`${name}-loading`);
+
+    await client.page.route(pattern, (route) => route.abort());
+    await Promise.all(pendingRoutes.map((route) => route.abort()));
+    await expect(client.page.getByText('Could not load this')).toBeVisible();
+    await client.capture(`${name}-error`);
+
+    await client.context.setOffline(true);
+    await client.page.getByRole('button', { name: 'Try again' }).click();
+    await expect(client.page.getByRole('heading', { name: 'You are offline' })).toBeVisible();
+    await client.capture(`${name}-offline`);
+  });
+}
+
+test('unknown route', async ({ school, openClient }) => {
+  const client = await openClient(await school.createUser(), { path: '/unknown' });
+  await client.capture('not-found');
+});
