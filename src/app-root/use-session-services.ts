@@ -1,4 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -6,7 +7,7 @@ import { api, queryClient, resolveApiUrl } from '@/lib/api';
 import { persistQueries } from '@/lib/api/query-client';
 import { readChosenLocale, useLocale } from '@/lib/i18n';
 import { openConnection, sendCommand, subscribeToConnection, useIsConnected } from '@/lib/realtime';
-import { updateProfile, useSession, useViewerId } from '@/lib/session';
+import { registerSignOutHandler, updateProfile, useSession, useViewerId } from '@/lib/session';
 import { synchronizeClock } from '@/lib/time';
 
 /** These requests repeat on the next connection or foreground, so a failure needs no handling. */
@@ -23,6 +24,11 @@ async function uploadChosenLocale(): Promise<void> {
   if (locale && user && !guest && user.locale !== locale) await updateProfile({ locale });
 }
 
+/** The cache holds recording thumbnails and homework photos. */
+async function clearImageCache(): Promise<void> {
+  await Image.clearDiskCache();
+}
+
 /** Keeps the socket, the query cache, the server clock and the account's language up to date. */
 export function useSessionServices(): void {
   const userId = useSession((state) => state.user?.id);
@@ -32,6 +38,7 @@ export function useSessionServices(): void {
 
   useEffect(() => (userId ? persistQueries(userId) : undefined), [userId]);
 
+  useEffect(() => registerSignOutHandler({ clearData: clearImageCache }), []);
   useEffect(() => (viewerId ? openConnection(resolveApiUrl('')) : undefined), [viewerId]);
 
   useEffect(

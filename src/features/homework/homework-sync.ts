@@ -4,8 +4,8 @@ import { useAdapters } from '@/lib/adapters';
 import { subscribeToConnection, useServerEvent } from '@/lib/realtime';
 import { registerSignOutHandler, useCurrentUser } from '@/lib/session';
 
-import { getDraftStore, saveDrafts } from './answer/drafts';
-import { cancelAllUploads, retryTransientUploads } from './files/upload-queue';
+import { getDraftStore, hasUnsavedDrafts, saveDrafts } from './answer/drafts';
+import { cancelAllUploads, hasQueuedUploads, retryTransientUploads } from './files/upload-queue';
 import { refreshHomework } from './queries';
 
 /** Applies homework events, and resumes drafts and uploads when the connection returns. */
@@ -29,6 +29,7 @@ export function HomeworkSync(): null {
   useEffect(
     () =>
       registerSignOutHandler({
+        hasUnsavedHomework: () => hasUnsavedDrafts(userId) || hasQueuedUploads(),
         clearData() {
           getDraftStore(userId).clear();
           files.clearDownloads();

@@ -50,6 +50,16 @@ test('shows when a deletion request was received', async () => {
   expect(await screen.findByText('The school received it on 14 January 2020.')).toBeOnTheScreen();
 });
 
+test('warns about unsaved homework before sign-out', async () => {
+  const unregister = registerSignOutHandler({ hasUnsavedHomework: () => true, clearData() {} });
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText(/homework answer is saved only on this phone/)).toBeOnTheScreen();
+  await pressButton('Cancel');
+  unregister();
+});
+
 test('warns about unsent messages before sign-out erases them', async () => {
   const clearData = jest.fn();
   const unregister = registerSignOutHandler({ countUnsentMessages: () => 2, clearData });

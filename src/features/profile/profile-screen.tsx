@@ -17,6 +17,7 @@ import { api } from '@/lib/api';
 import { translate, useTranslation } from '@/lib/i18n';
 import {
   countUnsentMessages,
+  hasUnsavedHomework,
   saveUser,
   signOut,
   updateProfile,
@@ -32,14 +33,15 @@ function reloadProfile(): void {
 
 async function confirmSignOut(): Promise<void> {
   const unsentCount = countUnsentMessages();
+  const warnings = [
+    unsentCount > 0 && translate('profile.unsentWarning', { count: unsentCount }),
+    hasUnsavedHomework() && translate('profile.unsavedHomeworkWarning'),
+  ].filter(Boolean);
   const isConfirmed = await confirmAction({
     title: translate('profile.signOutTitle'),
-    message:
-      unsentCount > 0
-        ? translate('profile.unsentWarning', { count: unsentCount })
-        : translate('profile.signOutMessage'),
+    message: warnings.join(' ') || translate('profile.signOutMessage'),
     confirmLabel: translate('profile.signOut'),
-    isDestructive: unsentCount > 0,
+    isDestructive: warnings.length > 0,
   });
   if (isConfirmed) await signOut();
 }

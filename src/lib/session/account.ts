@@ -4,6 +4,7 @@ import { clearSession, saveSession, useSession } from './session-store';
 
 interface SignOutHandler {
   countUnsentMessages?: () => number;
+  hasUnsavedHomework?: () => boolean;
   clearData: () => Promise<void> | void;
 }
 
@@ -20,6 +21,10 @@ export function countUnsentMessages(): number {
     (total, handler) => total + (handler.countUnsentMessages?.() ?? 0),
     0,
   );
+}
+
+export function hasUnsavedHomework(): boolean {
+  return [...signOutHandlers].some((handler) => handler.hasUnsavedHomework?.());
 }
 
 export async function signIn(credentials: Schema<'Credentials'>): Promise<void> {

@@ -43,6 +43,10 @@ function setDraft(userId: string, homeworkId: string, draft: LocalDraft | undefi
   }));
 }
 
+export function hasUnsavedDrafts(userId: string): boolean {
+  return Object.values(getDraftStore(userId).getState().drafts).some(({ isSaved }) => !isSaved);
+}
+
 function toInput({ text, files }: Answer): Schema<'AnswerInput'> {
   return { text, fileIds: files.map(({ id }) => id) };
 }

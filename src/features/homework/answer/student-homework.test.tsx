@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { FileAdapters } from '@/lib/adapters/files';
 import { CameraPermissionError } from '@/lib/adapters/files';
 import { ApiError } from '@/lib/api';
+import { hasUnsavedHomework } from '@/lib/session';
 import {
   buildUser,
   fakeServer,
@@ -12,6 +13,7 @@ import {
   signInAs,
 } from '@/testing';
 
+import { HomeworkSync } from '../homework-sync';
 import { type Homework, type Submission, useHomework } from '../queries';
 import { getDraftStore, saveDrafts } from './drafts';
 import { StudentHomework } from './student-homework';
@@ -37,7 +39,12 @@ function buildSubmission(overrides: Partial<Submission>): Submission {
 
 function LoadedHomework() {
   const { data } = useHomework('homework-1');
-  return data && <StudentHomework homework={data} />;
+  return (
+    <>
+      <HomeworkSync />
+      {data && <StudentHomework homework={data} />}
+    </>
+  );
 }
 
 async function renderHomework(
@@ -102,6 +109,16 @@ it('keeps an offline draft on the device and saves it later', async () => {
   await act(() => saveDrafts(user.id));
 
   expect(listBodies(DRAFT_ROUTE)).toEqual([{ text: '90°', fileIds: [] }]);
+});
+
+it('reports a draft to sign-out until the server has it', async () => {
+  await renderHomework();
+  typeAnswer('90°');
+  expect(hasUnsavedHomework()).toBe(true);
+
+  await act(() => saveDrafts(user.id));
+
+  expect(hasUnsavedHomework()).toBe(false);
 });
 
 it('explains why an empty answer is not submitted', async () => {

@@ -88,6 +88,10 @@ export function cancelAllUploads(): void {
   for (const { id } of useUploadQueue.getState().uploads) removeUpload(id);
 }
 
+export function hasQueuedUploads(): boolean {
+  return useUploadQueue.getState().uploads.length > 0;
+}
+
 export function usePendingUploads(homeworkId: string): PendingUpload[] {
   return useUploadQueue(
     useShallow(({ uploads }) => uploads.filter((upload) => upload.homeworkId === homeworkId)),

@@ -12,6 +12,7 @@ export const profile = defineNamespace({
       one: '{{count}} message has not been sent and will be lost.',
       other: '{{count}} messages have not been sent and will be lost.',
     },
+    unsavedHomeworkWarning: 'A homework answer is saved only on this phone and will be lost.',
     deletion: {
       request: 'Request data deletion',
       title: 'Ask the school to delete your data?',
@@ -23,7 +24,7 @@ export const profile = defineNamespace({
     },
   },
   uk: {
-    nameHint: 'Ім’я та пошту змінює школа.',
+    nameHint: 'Змінити ім’я чи пошту може лише школа.',
     reminders: 'Нагадування про уроки',
     remindersHint: 'Лист за годину до першого уроку',
     signOut: 'Вийти',
@@ -35,6 +36,8 @@ export const profile = defineNamespace({
       many: '{{count}} ненадісланих повідомлень буде втрачено.',
       other: '{{count}} ненадіслані повідомлення буде втрачено.',
     },
+    unsavedHomeworkWarning:
+      'Відповідь на завдання збережено лише на цьому телефоні, її буде втрачено.',
     deletion: {
       request: 'Запит на видалення даних',
       title: 'Попросити школу видалити ваші дані?',
@@ -46,7 +49,7 @@ export const profile = defineNamespace({
     },
   },
   ru: {
-    nameHint: 'Имя и почту изменяет школа.',
+    nameHint: 'Изменить имя или почту может только школа.',
     reminders: 'Напоминания об уроках',
     remindersHint: 'Письмо за час до первого урока',
     signOut: 'Выйти',
@@ -58,6 +61,7 @@ export const profile = defineNamespace({
       many: '{{count}} неотправленных сообщений будут потеряны.',
       other: '{{count}} неотправленных сообщения будут потеряны.',
     },
+    unsavedHomeworkWarning: 'Ответ на задание сохранён только на этом телефоне и будет потерян.',
     deletion: {
       request: 'Запрос на удаление данных',
       title: 'Попросить школу удалить ваши данные?',
