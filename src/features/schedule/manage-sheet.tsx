@@ -100,7 +100,7 @@ export function ManageSheet({ entry, phase, isOpen, onClose }: ManageSheetProps)
   return (
     <Sheet isOpen={isOpen && isActive(phase)} onClose={onClose} title={getTitle(entry)}>
       <Text variant="secondary" className="-mt-3">
-        {`${formatDay(entry.startsAt)}, ${formatTimeRange(entry.startsAt, entry.endsAt)} · ${audience}`}
+        {`${formatDay(entry.startsAt)}, ${formatTimeRange(entry.startsAt, entry.endsAt)}\n${audience}`}
       </Text>
       <RowGroup>
         {listMenuItems(entry, phase)

@@ -89,6 +89,24 @@ test('marks a lesson that was never opened as not held', async () => {
   expect(await screen.findByText('Not held')).toBeOnTheScreen();
 });
 
+test('returns to today when another week has been left selected', async () => {
+  renderSchedule([buildLessonIn(20)]);
+  await findJoinButton();
+  fireEvent.press(screen.getByRole('button', { name: 'Next week' }));
+  await screen.findByText('No lessons scheduled');
+
+  await advanceMinutes(16);
+
+  expect(await findJoinButton()).toBeEnabled();
+});
+
+test('does not mark a day whose only lesson is cancelled', async () => {
+  renderSchedule([buildLesson({ status: 'cancelled' })]);
+  await screen.findByText('Cancelled');
+
+  expect(screen.queryByRole('radio', { name: /has lessons/ })).toBeNull();
+});
+
 test('shows the empty state', async () => {
   renderSchedule([]);
 

@@ -41,7 +41,7 @@ export function ScheduleScreen(): ReactNode {
   const isOnline = useIsOnline();
   const nowMs = useServerNowMs(CLOCK_INTERVAL_MS);
   const todayKey = toDateKey(nowMs);
-  const selectedKey = useSelectedDay((state) => state.dateKey) ?? todayKey;
+  const selectedKey = useSelectedDay(nowMs);
   const { data, error, refetch } = useSchedule(getWeekStart(selectedKey));
   const pullToRefresh = usePullToRefresh(refetch);
   const isStaff = user.role !== 'student';
@@ -59,7 +59,11 @@ export function ScheduleScreen(): ReactNode {
   const isEmpty = sections.every((section) => section.data.length === 0);
   const leadingEntry = findLeadingEntry(entries, nowMs);
   const managedEntry = entries.find((entry) => entry.id === managed.entryId);
-  const busyKeys = new Set(entries.map((entry) => toDateKey(entry.startsAt)));
+  const busyKeys = new Set(
+    entries
+      .filter(({ status }) => status !== 'cancelled')
+      .map((entry) => toDateKey(entry.startsAt)),
+  );
 
   function renderEntry({ item: entry }: { item: ScheduleEntry }): ReactElement {
     const props = {

@@ -4,7 +4,7 @@ import { combineDateAndTime, formatTime, getServerNowMs, toDateKey } from '@/lib
 import { toMessage } from '@/lib/validation';
 
 import { MINUTE_MS } from '../schedule-entry';
-import { useSelectedDay } from '../selected-day';
+import { getSelectedDay } from '../selected-day';
 
 const START_STEP_MS = 15 * MINUTE_MS;
 
@@ -36,8 +36,8 @@ export function toTiming({ startsAt, endsAt }: { startsAt: string; endsAt: strin
 /** Suggests 09:00 on the future day selected in Schedule, else the next quarter of an hour. */
 export function suggestTiming(durationMinutes: number): Timing {
   const startMs = Math.ceil(getServerNowMs() / START_STEP_MS) * START_STEP_MS;
-  const selectedKey = useSelectedDay.getState().dateKey;
-  if (selectedKey && selectedKey > toDateKey(startMs)) {
+  const selectedKey = getSelectedDay();
+  if (selectedKey > toDateKey(startMs)) {
     return { dateKey: selectedKey, time: '09:00', durationMinutes };
   }
   return { dateKey: toDateKey(startMs), time: formatTime(startMs), durationMinutes };
