@@ -38,7 +38,7 @@ export const mentorChat = defineNamespace({
     messageMentor: 'Написати ментору',
     messageStudent: 'Написати учневі',
     noMessages: 'Повідомлень ще немає',
-    studentHint: 'Запитайте про урок, домашнє завдання чи будь-що шкільне.',
+    studentHint: 'Запитайте про урок, домашнє завдання чи навчання загалом.',
     mentorHint: 'Привітайтеся й запитайте, як справи з навчанням.',
     ownPreview: 'Ви: {{text}}',
     unreadCount: {
@@ -48,12 +48,12 @@ export const mentorChat = defineNamespace({
       other: '{{count}} непрочитаного повідомлення',
     },
     search: 'Знайти учня',
-    noMatches: 'Учня з таким ім’ям немає',
+    noMatches: 'Нікого з таким ім’ям не знайдено',
     closed: 'Цей чат закрито',
     empty: {
       student: {
         title: 'У вас ще немає ментора',
-        message: 'Коли школа призначить ментора, ви зможете написати йому тут.',
+        message: 'Коли школа призначить ментора, тут з’явиться ваш чат.',
       },
       mentor: {
         title: 'Учнів ще немає',
@@ -73,7 +73,7 @@ export const mentorChat = defineNamespace({
     messageMentor: 'Написать ментору',
     messageStudent: 'Написать ученику',
     noMessages: 'Сообщений пока нет',
-    studentHint: 'Спросите об уроке, домашнем задании или о чём угодно в школе.',
+    studentHint: 'Спросите об уроке, домашнем задании или об учёбе в целом.',
     mentorHint: 'Поздоровайтесь и спросите, как идёт учёба.',
     ownPreview: 'Вы: {{text}}',
     unreadCount: {
@@ -83,12 +83,12 @@ export const mentorChat = defineNamespace({
       other: '{{count}} непрочитанного сообщения',
     },
     search: 'Найти ученика',
-    noMatches: 'Ученика с таким именем нет',
+    noMatches: 'Никого с таким именем не нашлось',
     closed: 'Этот чат закрыт',
     empty: {
       student: {
         title: 'У вас пока нет ментора',
-        message: 'Когда школа назначит ментора, вы сможете написать ему здесь.',
+        message: 'Когда школа назначит ментора, здесь появится ваш чат.',
       },
       mentor: {
         title: 'Учеников пока нет',

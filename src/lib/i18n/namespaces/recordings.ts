@@ -72,7 +72,7 @@ export const recordings = defineNamespace({
     more: 'Інші записи',
     thisWeek: 'Цього тижня',
     lastWeek: 'Минулого тижня',
-    emptyTitle: 'Записів поки немає',
+    emptyTitle: 'Записів ще немає',
     emptyMessage: 'Коли вчитель запише урок, його можна буде переглянути тут.',
     emptyTeacherMessage: 'Почніть запис в інструментах уроку, і він з’явиться тут.',
     watched: 'Переглянуто',
@@ -94,7 +94,7 @@ export const recordings = defineNamespace({
       },
     },
     resumed: 'Продовжуємо з {{position}}',
-    startOver: 'Спочатку',
+    startOver: 'З початку',
     board: {
       label: {
         one: 'Дошка: {{count}} елемент',
@@ -164,7 +164,7 @@ export const recordings = defineNamespace({
       },
     },
     resumed: 'Продолжаем с {{position}}',
-    startOver: 'Сначала',
+    startOver: 'С начала',
     board: {
       label: {
         one: 'Доска: {{count}} элемент',
