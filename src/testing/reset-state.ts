@@ -17,6 +17,12 @@ queryClient.setDefaultOptions({
 
 let closeConnection: (() => void) | undefined;
 
+// A query with its own gcTime leaves a timer, which would keep the worker running.
+afterAll(() => {
+  closeConnection?.();
+  queryClient.clear();
+});
+
 // Every test starts signed out, online, connected, in English and with empty storage.
 beforeEach(async () => {
   closeConnection?.();
