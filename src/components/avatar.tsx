@@ -4,7 +4,7 @@ import { Text, View } from 'react-native';
 import { avatarColors } from '@/lib/theme';
 
 /** Returns the first letter or digit of each of the first two words of `name`. */
-export function getInitials(name: string): string {
+function getInitials(name: string): string {
   const firstLetters = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   return firstLetters.slice(0, 2).join('').toUpperCase();
 }

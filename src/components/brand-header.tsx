@@ -6,7 +6,7 @@ import { Text } from './text';
 
 export function BrandHeader({ right }: { right?: ReactNode }): ReactNode {
   return (
-    <View className="h-14 flex-row items-center gap-2 pl-4 pr-3">
+    <View className="min-h-14 flex-row items-center gap-2 pl-4 pr-3">
       <Logo />
       <Text variant="title" className="flex-1">
         Klasno

@@ -17,6 +17,8 @@ export function FormScrollView({ children, footer }: FormScrollViewProps): React
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
+        // The keyboard covers the footer, and on iOS a multiline field has no key that closes it.
+        keyboardDismissMode="interactive"
         style={{ flex: 1 }}
         contentContainerStyle={{ flexGrow: 1 }}
       >

@@ -8,7 +8,7 @@ import { useTranslation } from '@/lib/i18n';
 import { colors } from '@/lib/theme';
 
 /** In code points after trimming, as the server counts. */
-export const MESSAGE_MAX_LENGTH = 1000;
+const MESSAGE_MAX_LENGTH = 1000;
 const COUNTER_THRESHOLD = 900;
 
 interface MessageComposerProps {

@@ -17,10 +17,12 @@ export function PillTabBar({ state, descriptors, navigation }: MaterialTopTabBar
   const scrollRef = useRef<ScrollView>(null);
   const tabOffsetsRef = useRef<number[]>([]);
 
-  useEffect(() => {
-    const offset = tabOffsetsRef.current[state.index] ?? 0;
+  function scrollToTab(index: number): void {
+    const offset = tabOffsetsRef.current[index] ?? 0;
     scrollRef.current?.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN) });
-  }, [state.index]);
+  }
+
+  useEffect(() => scrollToTab(state.index), [state.index]);
 
   return (
     <View className="mx-4 mb-1 mt-1 overflow-hidden rounded-control bg-well">
@@ -43,6 +45,8 @@ export function PillTabBar({ state, descriptors, navigation }: MaterialTopTabBar
                 aria-label={hasBadge ? t('common.unreadTab', { label }) : label}
                 onLayout={(event) => {
                   tabOffsetsRef.current[index] = event.nativeEvent.layout.x;
+                  // A link or a change of language can select a tab before it is measured.
+                  if (isSelected) scrollToTab(index);
                 }}
                 onPress={() => navigation.navigate(route.name)}
                 className="min-h-[46px] grow py-1 active:opacity-70"

@@ -24,7 +24,7 @@ export function ScreenHeader({
   return (
     <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-3">
       <IconButton icon="chevron-back" accessibilityLabel={t('common.back')} onPress={onBack} />
-      <View className="flex-1">
+      <View className="flex-1 py-1.5">
         <Text variant="heading" role="heading" numberOfLines={1}>
           {title}
         </Text>

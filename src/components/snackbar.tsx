@@ -41,7 +41,7 @@ export function showError(error: unknown): void {
   showSnackbar(translateError(error));
 }
 
-export function hideSnackbar(): void {
+function hideSnackbar(): void {
   useSnackbarStore.setState({ isVisible: false });
 }
 

@@ -22,7 +22,7 @@ let currentSocket: FakeSocket | undefined;
 let isSocketReachable = true;
 
 /** Replaces Socket.IO's client in Jest, under the app's own connection code. */
-export class FakeSocket {
+class FakeSocket {
   connected = false;
   active = true;
   private readonly listeners = new Map<string, Listener>();

@@ -27,6 +27,8 @@ import { GuestNameForm } from './guest-name-form';
 
 /** Notices a cancellation or a new link while the guest waits for the window to open. */
 const POLL_INTERVAL_MS = 60_000;
+/** A longer name in the display size would push the form off a small screen. */
+const MAX_DISPLAY_NAME_LENGTH = 24;
 
 /** The screen that a consultation link opens: too early, valid or no longer valid. */
 export function InvitationScreen(): ReactNode {
@@ -97,7 +99,11 @@ function InvitationSummary({ invitation }: { invitation: Schema<'Invitation'> })
   return (
     <View className="items-center gap-4 pb-2 pt-2">
       <Avatar name={invitation.hostName} size={84} />
-      <Text variant="display" role="heading" className="text-center">
+      <Text
+        variant={invitation.hostName.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+        role="heading"
+        className="text-center"
+      >
         {t('consultation.entry.title', { name: invitation.hostName })}
       </Text>
       <Chip icon="calendar-outline" label={formatDayTime(invitation.startsAt)} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Avatar } from '@/components/avatar';
 import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
 
@@ -25,7 +26,14 @@ export function Assignment({ homework, chip }: { homework: Homework; chip: React
         <Text variant="secondary">{formatDeadline(dueAt)}</Text>
       </View>
       <ContentCard text={body} files={attachments} />
-      {origin ? <Text variant="secondary">{origin}</Text> : null}
+      {origin ? (
+        <View className="flex-row items-center gap-2">
+          {author && <Avatar name={author.displayName} size={24} />}
+          <Text variant="secondary" className="flex-1">
+            {origin}
+          </Text>
+        </View>
+      ) : null}
     </View>
   );
 }

@@ -10,16 +10,20 @@ interface SummaryRowProps {
   right?: ReactNode;
 }
 
-/** The first line of a homework card or a student's card. */
+/** The first line of a homework card or a student's card. A wide `right` wraps below the text. */
 export function SummaryRow({ left, title, caption, right }: SummaryRowProps): ReactNode {
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2">
       {left}
-      <View className="flex-1">
+      <View className="min-w-32 flex-1">
         <Text variant="heading" numberOfLines={2}>
           {title}
         </Text>
-        {caption ? <Text variant="secondary">{caption}</Text> : null}
+        {caption ? (
+          <Text variant="secondary" numberOfLines={2}>
+            {caption}
+          </Text>
+        ) : null}
       </View>
       {right}
     </View>

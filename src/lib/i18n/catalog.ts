@@ -20,7 +20,7 @@ import { schedule } from './namespaces/schedule';
 import { sharedVideo } from './namespaces/shared-video';
 import { signIn } from './namespaces/sign-in';
 
-export const namespaces = {
+const namespaces = {
   board,
   breakout,
   common,

@@ -33,7 +33,11 @@ export function StoredFile({ file, hasPreview = false, action }: StoredFileProps
   const [isViewerOpen, setIsViewerOpen] = useState(false);
 
   function openInAnotherApp(localUri: string): void {
-    files.open(localUri, file).catch(() => showSnackbar(t('homework.files.cannotOpen')));
+    files.open(localUri, file).catch(() => {
+      // The viewer is a native Modal, which would cover the snackbar.
+      setIsViewerOpen(false);
+      showSnackbar(t('homework.files.cannotOpen'));
+    });
   }
 
   async function openFile(): Promise<void> {

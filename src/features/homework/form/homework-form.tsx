@@ -98,6 +98,13 @@ export function HomeworkForm({ id, defaultValues, saved }: HomeworkFormProps): R
         label={t('homework.form.title')}
         placeholder={t('homework.form.titlePlaceholder')}
       />
+      <FormTextField
+        control={control}
+        name="body"
+        label={t('homework.form.body')}
+        placeholder={t('homework.form.bodyPlaceholder')}
+        multiline
+      />
       <ClassPicker
         value={classId}
         disabled={saved !== undefined}
@@ -124,13 +131,6 @@ export function HomeworkForm({ id, defaultValues, saved }: HomeworkFormProps): R
         value={dueTime}
         error={translateFieldError(formState.errors.dueTime)}
         onChange={(value) => setField('dueTime', value)}
-      />
-      <FormTextField
-        control={control}
-        name="body"
-        label={t('homework.form.body')}
-        placeholder={t('homework.form.bodyPlaceholder')}
-        multiline
       />
       <AttachmentEditor
         homeworkId={id}

@@ -80,7 +80,7 @@ export function HomeworkTabScreen(): ReactNode {
             />
           ) : null
         }
-        onEndReached={loadNextPage}
+        onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
         {...refreshProps}
       />
       {isStaff && (
