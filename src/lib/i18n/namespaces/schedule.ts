@@ -124,7 +124,7 @@ export const schedule = defineNamespace({
     manage: 'Керувати: {{title}}',
     checkDevices: 'Спершу перевірити камеру й звук',
     create: 'Створити',
-    keep: 'Залишити',
+    keep: 'Назад',
     lesson: {
       open: 'Відкрити урок',
       end: 'Завершити урок',
@@ -212,7 +212,7 @@ export const schedule = defineNamespace({
     manage: 'Управлять: {{title}}',
     checkDevices: 'Сначала проверить камеру и звук',
     create: 'Создать',
-    keep: 'Оставить',
+    keep: 'Назад',
     lesson: {
       open: 'Открыть урок',
       end: 'Завершить урок',
