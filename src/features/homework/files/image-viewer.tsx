@@ -112,13 +112,16 @@ function ZoomableImage({ uri, name, quarterTurnCount }: ZoomableImageProps): Rea
         onLayout={(event) => setFrame(event.nativeEvent.layout)}
       >
         <Animated.View style={[styles.centered, zoomStyle]}>
-          <View style={[size, { transform: [{ rotate: `${quarterTurnCount * 90}deg` }] }]}>
+          <View
+            className="pointer-events-none"
+            style={[size, { transform: [{ rotate: `${quarterTurnCount * 90}deg` }] }]}
+          >
             <Image
               source={uri}
               accessibilityLabel={name}
               contentFit="contain"
               allowDownscaling={false}
-              style={{ flex: 1, pointerEvents: 'none' }}
+              style={{ flex: 1 }}
             />
           </View>
         </Animated.View>
