@@ -13,6 +13,7 @@ import {
 // For states that a change of size would reset.
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const LONG_NAME = 'Anastasiia-Oleksandra Kvitka-Osnovianenko-Nechui-Levytska Jr';
+const LONG_MESSAGE = 'Сума кутів трикутника дорівнює 180 градусів. '.repeat(23).slice(0, 1000);
 
 test('a student in class', async ({ school, openClient, connectSocket, publishVideo }) => {
   const { teacher, students, lesson } = await school.createClassroom({
@@ -59,8 +60,7 @@ test('a student in class', async ({ school, openClient, connectSocket, publishVi
   await pressTool(student, 'Board');
   await expect(student.page.getByRole('dialog')).toHaveCount(0);
   await student.capture('board');
-  await getButton(student, 'Leave').click();
-  await student.capture('leave');
+  await student.captureOverlay('leave', { trigger: getButton(student, 'Leave') });
 
   await school.request(teacher, 'POST', `/lessons/${lesson.id}/end`);
   await expect(student.page.getByText('The lesson has ended')).toBeVisible();
@@ -119,6 +119,7 @@ test('the teacher', async ({ school, openClient, connectSocket, publishVideo }) 
   await host.capture('group-visit');
   await getButton(host, 'Leave').click();
   await host.capture('host-leave');
+  await host.captureOverlay('end', { trigger: getButton(host, 'End lesson for everyone') });
 });
 
 test('small rooms and interruptions', async ({ school, openClient, connectSocket }) => {
@@ -134,7 +135,7 @@ test('small rooms and interruptions', async ({ school, openClient, connectSocket
   const student = await openClient(students[0], { hasNetworkProxy: true });
   await student.joinLesson(lesson, { camera: true });
   await student.capture('before-teacher');
-  const [host] = await joinPeers(connectSocket, lesson, [teacher, students[1]]);
+  const [host, longNamePeer] = await joinPeers(connectSocket, lesson, [teacher, students[1]]);
   await expect(getTile(student, students[1])).toBeVisible();
   await student.capture('three-people');
 
@@ -150,8 +151,17 @@ test('small rooms and interruptions', async ({ school, openClient, connectSocket
   await student.restoreNetwork();
   await expect(student.page.getByText('Reconnecting…')).toBeHidden();
 
-  await host.send('moderation:lock', { roomId, target: 'chat', isLocked: true });
+  await student.captureOverlay('microphone-locked', {
+    trigger: getButton(student, 'Microphone locked'),
+  });
+
   await getButton(student, 'Chat').click();
+  await student.capture('chat-empty');
+  await sendPeerMessage(longNamePeer, LONG_MESSAGE);
+  await sendPeerMessage(host, 'Thank you, that is a full answer.');
+  await student.page.getByTestId('message-input').fill(`${LONG_MESSAGE} Too long.`);
+  await student.capture('chat-long-message');
+  await host.send('moderation:lock', { roomId, target: 'chat', isLocked: true });
   await student.capture('chat-locked');
 
   const participant = { roomId, participantId: students[0].id };
@@ -176,11 +186,26 @@ test('an overrunning lesson of 30', async ({ school, openClient, connectSocket }
     status: 'live',
     startsInMinutes: -71,
   });
-  await joinPeers(connectSocket, lesson, students);
+  await school.query('UPDATE users SET display_name = $1 WHERE id = $2', [
+    LONG_NAME,
+    students[0].id,
+  ]);
+  const [longNamePeer] = await joinPeers(connectSocket, lesson, students);
+  await longNamePeer.send('hand', { roomId: lesson.id, isRaised: true });
+  await sendPeerMessage(longNamePeer, 'May I answer?');
   const host = await openClient(teacher);
   await host.joinLesson(lesson);
   await expect(host.page.getByText(/ends automatically/)).toBeVisible();
   await host.capture('automatic-end');
+  await host.page.getByTestId('people-button').click();
+  await host.capture('people-long-name');
+  await closeSheet(host);
+  await getButton(host, /^Chat/).click();
+  await host.capture('host-chat');
+  await getButton(host, 'Close').click();
+  await pressTool(host, 'Board');
+  await expect(host.page.getByRole('dialog')).toHaveCount(0);
+  await host.capture('board-under-notice');
 });
 
 test('an absent teacher and a lost connection', async ({

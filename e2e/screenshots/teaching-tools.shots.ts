@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from '../harness';
 import type { SocketClient } from '../harness/socket-client';
 import { dragOnBoard, expectStrokeCount, openBoard, sendStroke } from '../support/board';
+import { storeRecording } from '../support/recordings';
 import { serveVideoFiles, shareVideo, VIDEO_ORIGIN } from '../support/shared-video';
 
 const LANDSCAPE = { viewports: [{ width: 640, height: 360 }] };
@@ -30,11 +31,15 @@ async function drawTriangle(peer: SocketClient): Promise<void> {
   await sendStroke(peer, [0.6, 0.695, 0.86, 0.795], { tool: 'shape', shape: 'ellipse', size: 2 });
 }
 
-test('the host’s tools', async ({ school, openClient, connectSocket }) => {
-  const { teacher, students, lesson } = await school.createClassroom({
+test('the host’s tools', async ({ school, stack, openClient, connectSocket }) => {
+  const { teacher, students, lesson, classId } = await school.createClassroom({
     studentCount: 4,
     status: 'live',
   });
+  for (const title of ['Right triangles', 'Similar triangles and the ratio of their areas']) {
+    const { id } = await school.createLesson({ teacher, classId, title, status: 'ended' });
+    await storeRecording(school, stack, { lessonId: id });
+  }
   const peers = await Promise.all(students.map(connectSocket));
   for (const peer of peers) await peer.joinRoom(lesson.id);
   const host = await openClient(teacher, { beforeLoad: serveVideoFiles });
@@ -55,6 +60,9 @@ test('the host’s tools', async ({ school, openClient, connectSocket }) => {
   await page.getByRole('button', { name: 'Full screen' }).click();
   await host.capture('board-full-screen');
   await page.getByRole('button', { name: 'Exit full screen' }).click();
+  await host.captureOverlay('board-clear', {
+    trigger: page.getByRole('button', { name: 'Clear the board' }),
+  });
   await page.getByRole('button', { name: 'Close the board for everyone' }).click();
 
   await page.getByTestId('tools-button').click();
@@ -125,6 +133,7 @@ test('a student’s view', async ({ school, openClient, connectSocket }) => {
     url: `${VIDEO_ORIGIN}/Orbits.webm`,
   });
   await student.capture('video');
+  await student.capture('video-under-system-bars', { viewports: [{ width: 360, height: 568 }] });
   await host.send('video:start', { roomId, videoId: randomUUID(), url: 'youtu.be/restricted0' });
   await student.capture('video-failed');
 });

@@ -12,4 +12,6 @@ export interface MessageListItem {
   senderBadge?: string;
   /** The delivery status of an own message. */
   status?: MessageStatus;
+  /** Shows a button that calls the list's `onDelete`. */
+  isDeletable?: boolean;
 }

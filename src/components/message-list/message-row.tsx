@@ -72,7 +72,7 @@ export const MessageRow = memo(function MessageRow({
   onDelete,
 }: MessageRowProps): ReactElement {
   const t = useTranslation();
-  const deleteButton = onDelete && (
+  const deleteButton = item.isDeletable && onDelete && (
     <IconButton
       icon="trash-outline"
       variant="plain"

@@ -32,7 +32,7 @@ export function RoomHeader({ onExit }: { onExit: () => void }): ReactElement {
         <Text variant="heading" role="heading" numberOfLines={1}>
           {title || t('room.consultation')}
         </Text>
-        <View className="min-h-6 flex-row items-center gap-2" testID="room-status">
+        <View className="min-h-6 flex-row flex-wrap items-center gap-x-2" testID="room-status">
           <RecordingIndicator />
           {groupNumber !== undefined && (
             <Chip label={t('breakout.groupName', { number: groupNumber })} />

@@ -33,7 +33,7 @@ export function RoomStage(): ReactElement {
   return (
     <>
       {stage === 'video' && (
-        <View className={isFullScreen ? 'flex-1' : 'px-3 pb-2'}>
+        <View className={isFullScreen ? 'flex-1' : 'shrink px-3 pb-2'}>
           <SharedVideoStage />
         </View>
       )}

@@ -40,35 +40,42 @@ export function BoardStage(): ReactElement {
     onPlaceText: setTextOrigin,
   });
 
+  const toolbar = canDraw && (
+    <BoardToolbar isVertical={isWide} menu={menu} onMenuChange={setMenu} />
+  );
+
   return (
     <View
       testID="board-stage"
-      className={`flex-1 overflow-hidden rounded-card bg-board ${isWide ? 'flex-row' : 'flex-col'}`}
+      className="flex-1 flex-row gap-1.5"
       onLayout={({ nativeEvent: { layout } }) =>
         setIsWide(layout.width / layout.height > SIDE_TOOLBAR_ASPECT_RATIO)
       }
     >
-      <View className="flex-1">
-        <BoardSurface
-          strokes={strokes}
-          painter={painter}
-          viewport={viewport}
-          drawingGesture={gesture}
-          accessibilityLabel={t('board.canvas', { count: strokes.length })}
-          liveLayer={
-            <>
-              <DraftOverlay painter={painter} />
-              <ActiveStroke drawing={activeDrawing} />
-            </>
-          }
-        >
-          <PendingOverlay painter={painter} />
-        </BoardSurface>
-        <BoardStatus canDraw={canDraw} />
-        {canDraw && menu && <BoardMenu menu={menu} onClose={() => setMenu(undefined)} />}
+      <View className="flex-1 overflow-hidden rounded-card bg-board">
+        <View className="flex-1">
+          <BoardSurface
+            strokes={strokes}
+            painter={painter}
+            viewport={viewport}
+            drawingGesture={gesture}
+            accessibilityLabel={t('board.canvas', { count: strokes.length })}
+            liveLayer={
+              <>
+                <DraftOverlay painter={painter} />
+                <ActiveStroke drawing={activeDrawing} />
+              </>
+            }
+          >
+            <PendingOverlay painter={painter} />
+          </BoardSurface>
+          <BoardStatus canDraw={canDraw} />
+          {canDraw && menu && <BoardMenu menu={menu} onClose={() => setMenu(undefined)} />}
+        </View>
+        {!isWide && toolbar}
+        <BoardActions canDraw={canDraw} />
       </View>
-      {canDraw && <BoardToolbar isVertical={isWide} menu={menu} onMenuChange={setMenu} />}
-      <BoardActions canDraw={canDraw} />
+      {isWide && toolbar}
       <BoardTextSheet
         origin={canDraw ? textOrigin : undefined}
         onClose={() => setTextOrigin(undefined)}

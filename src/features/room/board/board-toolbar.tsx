@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 
 import type { DrawingStyle } from '@/components/board-canvas';
 import { useTranslation } from '@/lib/i18n';
@@ -74,12 +74,8 @@ export function BoardToolbar({ isVertical, menu, onMenuChange }: BoardToolbarPro
     onMenuChange(tool === 'shape' && menu !== 'shape' ? 'shape' : undefined);
   }
 
-  return (
-    <View
-      className={`rounded-full bg-sheet p-1 ${
-        isVertical ? 'mx-1 mb-2 flex-col self-end' : 'mb-2 mt-1 flex-row gap-1 self-center'
-      }`}
-    >
+  const buttons = (
+    <>
       {TOOLS.map((tool) => (
         <ToolbarButton
           key={tool}
@@ -105,6 +101,20 @@ export function BoardToolbar({ isVertical, menu, onMenuChange }: BoardToolbarPro
           <BoardIcon name="clear" />
         </ToolbarButton>
       )}
+    </>
+  );
+
+  if (!isVertical) {
+    return (
+      <View className="mb-2 mt-1 flex-row gap-1 self-center rounded-full bg-sheet p-1">
+        {buttons}
+      </View>
+    );
+  }
+  // A notice above the stage can leave less height than the buttons need.
+  return (
+    <View className="overflow-hidden rounded-card bg-sheet">
+      <ScrollView contentContainerClassName="grow justify-evenly p-1">{buttons}</ScrollView>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { Avatar } from '@/components/avatar';
 import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
 
-import { getFirstName, useParticipant, usePresenceStore } from '../presence';
+import { useParticipant, useShortName } from '../presence';
 
 export interface Group {
   number: number;
@@ -24,19 +24,14 @@ interface MemberChipProps {
 
 export function MemberChip({ participantId, isLifted, Badge }: MemberChipProps): ReactElement {
   const name = useParticipant(participantId)?.displayName ?? '';
-  const firstName = getFirstName(name);
-  const hasNamesake = usePresenceStore(({ participants }) =>
-    participants.some(
-      ({ id, displayName }) => id !== participantId && getFirstName(displayName) === firstName,
-    ),
-  );
+  const shortName = useShortName(participantId, name);
   return (
     <View
       className={`min-h-touch flex-row items-center gap-2 rounded-full pl-1.5 pr-3 ${isLifted ? 'bg-primary' : 'bg-control'}`}
     >
       <Avatar name={name} size={32} />
       <Text variant="secondary" weight="medium" color="white" numberOfLines={1} className="shrink">
-        {hasNamesake ? name : firstName}
+        {shortName}
       </Text>
       {Badge && <Badge participantId={participantId} />}
     </View>

@@ -7,6 +7,7 @@ import {
   ShortcutChip,
   ToolButton,
   useAreGroupsRunning,
+  useHasStage,
   useIsHost,
   useIsInGroup,
   usePresenceStore,
@@ -31,20 +32,24 @@ export function GroupsTool(): ReactElement | null {
   );
 }
 
-/** Lets a host who is visiting a group go to another one or back to the main room. */
+/** Keeps the running groups one tap away for a host whose stage does not list them. */
 export function GroupsShortcuts(): ReactElement | null {
   const t = useTranslation();
   const roomId = usePresenceStore((state) => state.roomId);
   const isInGroup = useIsInGroup();
-  if (!useIsHost() || !isInGroup) return null;
+  const areGroupsRunning = useAreGroupsRunning();
+  const hasStage = useHasStage();
+  if (!useIsHost() || !areGroupsRunning || !(isInGroup || hasStage)) return null;
 
   return (
     <>
-      <ShortcutChip
-        icon="arrow-back"
-        label={t('breakout.leaveGroup')}
-        onPress={() => moveHost(roomId)}
-      />
+      {isInGroup && (
+        <ShortcutChip
+          icon="arrow-back"
+          label={t('breakout.leaveGroup')}
+          onPress={() => moveHost(roomId)}
+        />
+      )}
       <ShortcutChip
         icon="people"
         label={t('breakout.allGroups')}

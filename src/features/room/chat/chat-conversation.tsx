@@ -10,7 +10,6 @@ import { translate, useTranslation } from '@/lib/i18n';
 
 import {
   runRoomCommand,
-  useIsHost,
   useIsInGroup,
   usePresenceStore,
   useRestrictions,
@@ -21,6 +20,7 @@ import { markMessagesRead, removeUnsentMessage, useChatStore } from './chat-stor
 import { useChatItems } from './use-chat-items';
 
 async function deleteMessage(item: MessageListItem): Promise<void> {
+  if (item.status === 'failed') return removeUnsentMessage(item.id);
   const isConfirmed = await confirmAction({
     title: translate('roomChat.deleteTitle'),
     message: translate('roomChat.deleteMessage', { name: item.senderName }),
@@ -31,7 +31,6 @@ async function deleteMessage(item: MessageListItem): Promise<void> {
   const { messages } = useChatStore.getState();
   const stored = messages.find(({ id, clientId }) => item.id === (item.isOwn ? clientId : id));
   if (stored) await runRoomCommand('chat:delete', { messageId: stored.id });
-  else removeUnsentMessage(item.id);
 }
 
 function retryItem(item: MessageListItem): void {
@@ -78,7 +77,6 @@ export function ChatConversation(): ReactElement {
   const items = useChatItems();
   const hasEarlier = useChatStore((state) => state.hasEarlier);
   const isLoadingEarlier = useChatStore((state) => state.isLoadingEarlier);
-  const isHost = useIsHost();
 
   useEffect(markMessagesRead, [items]);
 
@@ -92,7 +90,7 @@ export function ChatConversation(): ReactElement {
         isLoadingEarlier={isLoadingEarlier}
         onLoadEarlier={loadEarlierMessages}
         onRetry={retryItem}
-        onDelete={isHost ? deleteMessage : undefined}
+        onDelete={deleteMessage}
       />
       <ChatComposer />
     </>

@@ -93,6 +93,22 @@ describe('sending', () => {
     expect(screen.queryByText('Not sent')).toBeNull();
   });
 
+  it('lets a student discard a refused message', async () => {
+    await openChat();
+    fakeServer.onCommand('chat:message', () => {
+      throw new ApiError('locked');
+    });
+    await sendText('Hello');
+    await pressButton(/^Delete the message/);
+    expect(screen.queryByText('Hello')).toBeNull();
+  });
+
+  it('does not let a student delete a stored message', async () => {
+    await openChat();
+    await sendText('Hello');
+    expect(screen.queryByRole('button', { name: /^Delete the message/ })).toBeNull();
+  });
+
   it('does not send a message typed in a group to the main room by itself', async () => {
     await openChat({ spaceId: 'group-1', groups: [{ id: 'group-1', number: 1 }] });
     await setSocketConnected(false);

@@ -26,6 +26,7 @@ export function useChatItems(): MessageListItem[] {
         isOwn,
         senderBadge: message.senderId === hostId ? hostBadge : undefined,
         status: isOwn ? 'sent' : undefined,
+        isDeletable: selfId === hostId,
       };
     });
     const unsentItems = outbox.map(({ clientId, text, createdAt, status }): MessageListItem => ({
@@ -36,6 +37,7 @@ export function useChatItems(): MessageListItem[] {
       senderId: selfId,
       senderName: selfName,
       status: status === 'queued' && isJoined ? 'sending' : status,
+      isDeletable: status === 'failed',
     }));
     return [...storedItems, ...unsentItems];
   }, [messages, outbox, selfId, selfName, hostId, hostBadge, isJoined]);

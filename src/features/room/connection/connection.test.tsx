@@ -40,6 +40,14 @@ describe('joining', () => {
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
+  it('tells a refused guest about the link, not about enrollment', async () => {
+    fakeServer.onCommand('room:join', () => {
+      throw new ApiError('forbidden');
+    });
+    await renderRoom('consultation');
+    expect(screen.getByText('This link is no longer valid')).toBeOnTheScreen();
+  });
+
   it('retries a join that failed for a transient reason', async () => {
     refuseJoin('unavailable');
     await renderRoom();

@@ -45,6 +45,21 @@ function describeEndedRoom(state: PresenceState, atMs: number, t: Translate): st
   return `${state.title || state.host.displayName} · ${t('roomExit.minutes', { number: minutes })}`;
 }
 
+function describeExit(
+  state: PresenceState,
+  { reason, atMs }: Pick<ExitScreenProps, 'reason' | 'atMs'>,
+  t: Translate,
+): { title: string; message?: string } {
+  if (reason === 'ended') {
+    return { title: t(`roomExit.ended.${state.kind}`), message: describeEndedRoom(state, atMs, t) };
+  }
+  const key =
+    reason === 'not_enrolled'
+      ? (`lobby.${state.kind}.closed.refused` as const)
+      : (`roomExit.${reason}` as const);
+  return { title: t(`${key}.title`), message: t(`${key}.message`) };
+}
+
 export function ExitScreen({
   reason,
   atMs,
@@ -56,13 +71,7 @@ export function ExitScreen({
   const presence = usePresenceStore();
   const isGuest = useSession((session) => Boolean(session.guest));
   const { icon, color, lobbyAction } = PRESENTATION_BY_REASON[reason];
-  const text =
-    reason === 'ended'
-      ? {
-          title: t(`roomExit.ended.${presence.kind}`),
-          message: describeEndedRoom(presence, atMs, t),
-        }
-      : { title: t(`roomExit.${reason}.title`), message: t(`roomExit.${reason}.message`) };
+  const text = describeExit(presence, { reason, atMs }, t);
 
   return (
     <Screen>

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
-import { Linking } from 'react-native';
 
 import { showSnackbar } from '@/components/snackbar';
+import { useAdapters } from '@/lib/adapters';
 import { playHaptic } from '@/lib/haptics';
 import { translate, useTranslation } from '@/lib/i18n';
 import { useMediaSession, useMediaState } from '@/lib/media';
@@ -63,7 +63,7 @@ export function FlipCameraTool(): ReactElement {
   return (
     <ToolButton
       icon="camera-reverse"
-      label={t('room.flipCamera')}
+      label={t('media.flipCamera')}
       isDisabled={!isCameraOn}
       onPress={() => media.flipCamera()}
     />
@@ -73,13 +73,14 @@ export function FlipCameraTool(): ReactElement {
 /** Explains why a device was turned off, for each issue that occurs while the caller is mounted. */
 export function useMediaIssueSnackbar(): void {
   const { store } = useMediaSession();
+  const { openSystemSettings } = useAdapters().media;
   useEffect(
     () =>
       store.subscribe(({ issue }, previous) => {
         if (!issue || issue === previous.issue) return;
         const settingsAction = {
           label: translate('room.openSettings'),
-          onPress: () => void Linking.openSettings(),
+          onPress: () => void openSystemSettings(),
         };
         const isDenied = issue.code === 'camera_denied' || issue.code === 'microphone_denied';
         showSnackbar(
@@ -87,6 +88,6 @@ export function useMediaIssueSnackbar(): void {
           isDenied ? settingsAction : undefined,
         );
       }),
-    [store],
+    [store, openSystemSettings],
   );
 }

@@ -2,15 +2,18 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
 import { useTranslation } from '@/lib/i18n';
 import { formatTimeAgo, useServerNowMs } from '@/lib/time';
 
 import {
+  type Participant,
   PersonRow,
   runRoomCommand,
   SectionLabel,
   useGroupNumber,
   useIsHost,
+  useIsNarrow,
   useParticipant,
 } from '../presence';
 import { HandBadge } from './hand-badge';
@@ -18,6 +21,19 @@ import { type Hand, useHandsStore } from './hands-store';
 
 const AGE_REFRESH_INTERVAL_MS = 15_000;
 const JUST_NOW_MS = 45_000;
+
+function LowerHandButton({ participant }: { participant: Participant }): ReactElement {
+  const t = useTranslation();
+  const props = {
+    accessibilityLabel: t('people.lowerHandOf', { name: participant.displayName }),
+    onPress: () => runRoomCommand('hand', { participantId: participant.id, isRaised: false }),
+  };
+  return useIsNarrow() ? (
+    <IconButton {...props} icon="arrow-down" variant="filled" />
+  ) : (
+    <Button {...props} label={t('people.lower')} variant="secondary" size="small" />
+  );
+}
 
 function RaisedHandRow({ hand, nowMs }: { hand: Hand; nowMs: number }): ReactElement | null {
   const t = useTranslation();
@@ -37,15 +53,7 @@ function RaisedHandRow({ hand, nowMs }: { hand: Hand; nowMs: number }): ReactEle
       testID="raised-hand"
     >
       <HandBadge participantId={participantId} />
-      {isHost && (
-        <Button
-          label={t('people.lower')}
-          accessibilityLabel={t('people.lowerHandOf', { name: participant.displayName })}
-          variant="secondary"
-          size="small"
-          onPress={() => runRoomCommand('hand', { participantId, isRaised: false })}
-        />
-      )}
+      {isHost && <LowerHandButton participant={participant} />}
     </PersonRow>
   );
 }

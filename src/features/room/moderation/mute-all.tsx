@@ -23,12 +23,10 @@ export function MuteAllButton(): ReactElement {
   const t = useTranslation();
   return (
     <Button
-      icon="mic-off"
-      label={t('moderation.muteAllShort')}
-      accessibilityLabel={t('moderation.muteAll')}
+      label={t('moderation.muteAll')}
       variant="secondary"
       size="small"
-      className="max-w-[55%]"
+      className="max-w-[50%]"
       onPress={muteAll}
     />
   );

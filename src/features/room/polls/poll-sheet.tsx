@@ -11,6 +11,7 @@ import { useTranslation } from '@/lib/i18n';
 
 import {
   closePanel,
+  isPresent,
   runRoomCommand,
   useIsHost,
   useIsPanelOpen,
@@ -46,7 +47,8 @@ function PollDetails({ poll }: { poll: Poll }): ReactElement {
   const t = useTranslation();
   const isHost = useIsHost();
   const isOpen = poll.status === 'open';
-  const canVote = isOpen && !isHost && poll.ownOptionIndex === undefined;
+  // The server sends counts only after a vote, so they confirm one whose acknowledgement was lost.
+  const canVote = isOpen && !isHost && !poll.voteCounts;
 
   return (
     <>
@@ -79,9 +81,8 @@ function Turnout({ poll }: { poll: Poll }): ReactElement {
   const t = useTranslation();
   const presentCount = usePresenceStore(
     ({ participants }) =>
-      participants.filter(
-        ({ role, presence }) => role !== 'host' && presence !== 'left' && presence !== 'removed',
-      ).length,
+      participants.filter((participant) => participant.role !== 'host' && isPresent(participant))
+        .length,
   );
   const count = countVotes(poll);
   return (

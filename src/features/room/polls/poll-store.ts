@@ -51,11 +51,18 @@ function receivePoll(poll: Poll | undefined): void {
   if (canVote && !selectIsHost(usePresenceStore.getState())) showPoll();
 }
 
+function offerResults(): void {
+  usePollStore.setState({ hasUnseenResults: useLayoutStore.getState().panel !== 'poll' });
+}
+
 export const pollsModule: RoomModule = {
   applySnapshot: ({ poll, spaceId }) => {
-    if (spaceId !== usePollStore.getState().spaceId) {
+    const previous = usePollStore.getState();
+    if (spaceId !== previous.spaceId) {
       usePollStore.setState({ spaceId, hasUnseenResults: false });
       closePanel('poll');
+    } else if (previous.poll?.status === 'open' && poll?.status === 'closed') {
+      offerResults();
     }
     receivePoll(poll);
   },
@@ -64,7 +71,7 @@ export const pollsModule: RoomModule = {
     'poll:vote': ({ pollId, voteCounts }) => updatePoll(pollId, { voteCounts }),
     'poll:close': ({ pollId, voteCounts }) => {
       updatePoll(pollId, { voteCounts, status: 'closed' });
-      usePollStore.setState({ hasUnseenResults: useLayoutStore.getState().panel !== 'poll' });
+      offerResults();
     },
   },
   reset: () => usePollStore.setState(usePollStore.getInitialState()),

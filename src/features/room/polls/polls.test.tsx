@@ -9,6 +9,7 @@ import {
   getCommands,
   joinRoom,
   pressButton,
+  serveSnapshot,
   setSocketConnected,
 } from '../testing/render-room';
 
@@ -39,6 +40,25 @@ describe('a student', () => {
     await emitEvent('poll:close', { roomId: ROOM_ID, pollId: poll.id, voteCounts: [2, 1] });
     await pressButton('Poll results');
     expect(screen.getByLabelText('Yes: 2 votes, 67%')).toBeTruthy();
+  });
+
+  it('is offered the results of a poll that closed during a disconnect', async () => {
+    await joinRoom({ poll });
+    await pressButton('Close');
+    await setSocketConnected(false);
+    serveSnapshot({ poll: { ...poll, status: 'closed', voteCounts: [2, 1] } });
+    await setSocketConnected(true);
+    expect(screen.getByRole('button', { name: 'Poll results' })).toBeTruthy();
+  });
+
+  it('sees the results of a stored vote whose acknowledgement timed out', async () => {
+    fakeServer.onCommand('poll:vote', () => {
+      throw new ApiError('timeout');
+    });
+    await joinRoom({ poll });
+    await voteFor('No');
+    await emitEvent('poll:vote', { roomId: ROOM_ID, pollId: poll.id, voteCounts: [0, 1] });
+    expect(screen.getByLabelText('No: 1 vote, 100%')).toBeTruthy();
   });
 
   it('keeps the choice and sees the cause when the vote fails', async () => {

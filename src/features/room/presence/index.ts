@@ -8,3 +8,4 @@ export type { RoomModule } from './room-module';
 export * from './selectors';
 export { ShortcutChip } from './shortcut-chip';
 export { ToolButton } from './tool-button';
+export { useIsNarrow } from './use-is-narrow';

@@ -20,6 +20,17 @@ export function findParticipant(state: PresenceState, id: string): Participant |
   return state.participants.find((participant) => participant.id === id);
 }
 
+/** Returns the first name, or the full name if another participant has the same first name. */
+export function useShortName(participantId: string, name: string): string {
+  const firstName = getFirstName(name);
+  const hasNamesake = usePresenceStore(({ participants }) =>
+    participants.some(
+      ({ id, displayName }) => id !== participantId && getFirstName(displayName) === firstName,
+    ),
+  );
+  return hasNamesake ? name : firstName;
+}
+
 export function selectIsHost(state: PresenceState): boolean {
   return state.hasSnapshot && state.selfId === state.host.id;
 }

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 
 import { closePanel } from './layout-store';
+import { useIsNarrow } from './use-is-narrow';
 
 interface ToolButtonProps {
   icon: IconName;
@@ -16,7 +17,7 @@ interface ToolButtonProps {
   testID?: string;
 }
 
-/** A tile of the tools sheet, three to a row. A press closes the sheet, then calls `onPress`. */
+/** A tile of the tools sheet. A press closes the sheet, then calls `onPress`. */
 export function ToolButton({
   icon,
   label,
@@ -26,6 +27,8 @@ export function ToolButton({
   isDisabled = false,
   testID,
 }: ToolButtonProps): ReactElement {
+  const basisClass = useIsNarrow() ? 'basis-[45%]' : 'basis-[30%]';
+
   function handlePress(): void {
     closePanel('tools');
     onPress();
@@ -38,7 +41,7 @@ export function ToolButton({
       disabled={isDisabled}
       onPress={handlePress}
       testID={testID}
-      className={`min-h-[76px] grow basis-[30%] items-center gap-1.5 rounded-card border px-1 pb-2.5 pt-3.5 active:opacity-70 ${
+      className={`min-h-[76px] grow ${basisClass} items-center gap-1.5 rounded-card border px-1 pb-2.5 pt-3.5 active:opacity-70 ${
         isActive ? 'border-indicator bg-primary/20' : 'border-line bg-card'
       } ${isDisabled ? 'opacity-50' : ''}`}
     >

@@ -46,10 +46,10 @@ function SyncedVideo({ video, isFullScreen, onRetry }: SyncedVideoProps): ReactE
   const Player = video.kind === 'youtube' ? YouTubePlayer : FilePlayer;
 
   return (
-    <View testID="shared-video-stage" className={isFullScreen ? 'flex-1' : 'gap-2'}>
+    <View testID="shared-video-stage" className={isFullScreen ? 'flex-1' : 'shrink gap-2'}>
       <View
         className={`overflow-hidden bg-black ${
-          isFullScreen ? 'flex-1' : 'aspect-video w-full rounded-card'
+          isFullScreen ? 'flex-1' : 'aspect-video w-full shrink self-center rounded-card'
         }`}
       >
         {status.failure ? (

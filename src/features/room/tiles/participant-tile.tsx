@@ -11,12 +11,12 @@ import { useMediaSession, useParticipantMedia } from '@/lib/media';
 import { radii } from '@/lib/theme';
 
 import {
-  getFirstName,
   selectHostStatus,
   useParticipant,
   usePresenceStore,
   useRoomKind,
   useSelfId,
+  useShortName,
 } from '../presence';
 import type { TileFrame } from './page-layout';
 import { TilePlaceholder } from './tile-placeholder';
@@ -38,10 +38,10 @@ function FlipCameraButton(): ReactElement {
   const media = useMediaSession();
   return (
     <IconButton
-      icon="camera-reverse"
+      icon="sync"
       variant="overlay"
       size={36}
-      accessibilityLabel={t('room.flipCamera')}
+      accessibilityLabel={t('media.flipCamera')}
       onPress={() => media.flipCamera()}
     />
   );
@@ -73,12 +73,13 @@ export const ParticipantTile = memo(function ParticipantTile({
   const isHost = host.id === participantId;
   const isSelf = useSelfId() === participantId;
   const name = useParticipant(participantId)?.displayName ?? (isHost ? host.displayName : '');
+  const shortName = useShortName(participantId, name);
   const status = useTileStatus(participantId);
   const { isMicOn, isSpeaking, hasVideo, quality } = useParticipantMedia(participantId);
 
   const isWide = frame.width >= MIN_FULL_NAME_WIDTH;
   const isCompact = frame.height < MIN_REGULAR_HEIGHT;
-  const shownName = isWide || kind === 'consultation' ? name : getFirstName(name);
+  const shownName = isWide || kind === 'consultation' ? name : shortName;
   const hasWeakConnection = !status && (quality === 'poor' || quality === 'lost');
   const description = [
     isSelf ? t('people.self', { name }) : name,

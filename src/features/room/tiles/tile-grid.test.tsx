@@ -86,6 +86,13 @@ describe('tile renders', () => {
   });
 });
 
+it('adds the surname to the tiles of students with the same first name', async () => {
+  const namesake = buildParticipant('namesake', 'Maksym Boiko');
+  await joinRoom({ participants: [TEACHER, SOFIA, MAKSYM, namesake] });
+  expect(screen.getByText('Maksym Boiko')).toBeOnTheScreen();
+  expect(screen.getByText('Maksym Hrytsenko')).toBeOnTheScreen();
+});
+
 describe('a class of 30', () => {
   beforeEach(() => void renderVideo.mockClear());
 

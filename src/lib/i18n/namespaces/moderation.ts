@@ -3,7 +3,6 @@ import { defineNamespace } from '../define-namespace';
 export const moderation = defineNamespace({
   en: {
     muteAll: 'Mute all',
-    muteAllShort: 'Mute all',
     mutedAll: 'Everyone is muted',
     mute: 'Mute',
     muted: '{{name}} is muted',
@@ -36,8 +35,7 @@ export const moderation = defineNamespace({
     microphoneLocked: 'The teacher has locked the microphones. Raise your hand to speak.',
   },
   uk: {
-    muteAll: 'Вимкнути всім звук',
-    muteAllShort: 'Вимкнути всі',
+    muteAll: 'Заглушити всіх',
     mutedAll: 'Мікрофони учнів вимкнено',
     mute: 'Вимкнути мікрофон',
     muted: 'Мікрофон вимкнено: {{name}}',
@@ -63,14 +61,13 @@ export const moderation = defineNamespace({
     lockName: {
       microphone: 'мікрофони',
       chat: 'чат',
-      board: 'дошка',
+      board: 'дошку',
     },
     locked: 'Заблоковано: {{names}}',
-    microphoneLocked: 'Учитель заблокував мікрофони. Підніміть руку, щоб сказати.',
+    microphoneLocked: 'Мікрофони заблоковано. Підніміть руку, щоб попросити слова.',
   },
   ru: {
-    muteAll: 'Выключить всем звук',
-    muteAllShort: 'Выкл. все',
+    muteAll: 'Заглушить всех',
     mutedAll: 'Микрофоны учеников выключены',
     mute: 'Выключить микрофон',
     muted: 'Микрофон выключен: {{name}}',
@@ -98,7 +95,7 @@ export const moderation = defineNamespace({
       chat: 'чат',
       board: 'доска',
     },
-    locked: 'Заблокировано: {{names}}',
-    microphoneLocked: 'Учитель заблокировал микрофоны. Поднимите руку, чтобы сказать.',
+    locked: 'Блокировка: {{names}}',
+    microphoneLocked: 'Микрофоны заблокированы. Поднимите руку, чтобы попросить слова.',
   },
 });

@@ -51,7 +51,7 @@ export const polls = defineNamespace({
     newPoll: 'Нове опитування',
     results: 'Результати опитування',
     status: { open: 'Триває', closed: 'Завершено' },
-    turnout: 'Проголосували {{voted}} з {{total}}',
+    turnout: 'Голосів: {{voted}} з {{total}}',
     voteCount: {
       one: '{{count}} голос',
       few: '{{count}} голоси',
@@ -62,7 +62,7 @@ export const polls = defineNamespace({
     ownResult: '{{option}}: {{votes}}, {{percent}}%, ваша відповідь',
     vote: 'Проголосувати',
     voteHint: 'Змінити відповідь буде неможливо.',
-    votedHint: 'Голос враховано. Результати — наживо.',
+    votedHint: 'Голос враховано. Результати оновлюються.',
     closedHint: 'Голосування завершено. Це остаточні результати.',
     close: 'Завершити опитування',
     form: {
@@ -100,7 +100,7 @@ export const polls = defineNamespace({
     newPoll: 'Новый опрос',
     results: 'Результаты опроса',
     status: { open: 'Идёт', closed: 'Завершён' },
-    turnout: 'Проголосовали {{voted}} из {{total}}',
+    turnout: 'Голосов: {{voted}} из {{total}}',
     voteCount: {
       one: '{{count}} голос',
       few: '{{count}} голоса',

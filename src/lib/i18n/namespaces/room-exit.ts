@@ -61,10 +61,6 @@ export const roomExit = defineNamespace({
       title: 'You can come back',
       message: 'The teacher has let you back into the lesson.',
     },
-    not_enrolled: {
-      title: 'You are not enrolled',
-      message: 'If you should be here, tell your teacher or mentor.',
-    },
     not_open: {
       title: 'This has not started yet',
       message: 'Wait in the lobby and you will be let in automatically.',
@@ -92,10 +88,10 @@ export const roomExit = defineNamespace({
     toolsPaused: 'Чат і дошка оновляться згодом.',
     takingLong: 'Це триває довше, ніж зазвичай.',
     audioOnly: 'Продовжити лише зі звуком',
-    audioOnlyOn: 'Відео вимкнено заради звуку',
+    audioOnlyOn: 'Відео вимкнено, щоб звук був кращим',
     backToLobby: 'До кімнати очікування',
     backToSchedule: 'До розкладу',
-    joinHere: 'Приєднатися на цьому пристрої',
+    joinHere: 'Продовжити на цьому пристрої',
     joinAgain: 'Приєднатися знову',
     minutes: '{{number}} хв',
     leave: 'Вийти',
@@ -132,7 +128,7 @@ export const roomExit = defineNamespace({
     },
     replaced: {
       title: 'Ви приєдналися з іншого пристрою',
-      message: 'Дзвінок триває там. Одночасно можна бути лише з одного пристрою.',
+      message: 'Дзвінок триває там. Брати участь можна лише з одного пристрою.',
     },
     removed: {
       title: 'Вас вилучено з уроку',
@@ -140,11 +136,7 @@ export const roomExit = defineNamespace({
     },
     readmitted: {
       title: 'Можна повертатися',
-      message: 'Учитель дозволив вам повернутися на урок.',
-    },
-    not_enrolled: {
-      title: 'Вас не записано на цей урок',
-      message: 'Якщо це помилка, скажіть учителю або ментору.',
+      message: 'Вам дозволили повернутися на урок.',
     },
     not_open: {
       title: 'Заняття ще не розпочалося',
@@ -155,7 +147,7 @@ export const roomExit = defineNamespace({
       message: 'Спробуйте ще раз, коли хтось вийде.',
     },
     timeout: {
-      title: 'Зв’язок утрачено',
+      title: 'Зв’язок втрачено',
       message: 'Камеру й мікрофон вимкнено. Перевірте інтернет і приєднайтеся знову.',
     },
     failed: {
@@ -173,17 +165,17 @@ export const roomExit = defineNamespace({
     toolsPaused: 'Чат и доска обновятся позже.',
     takingLong: 'Это длится дольше обычного.',
     audioOnly: 'Продолжить только со звуком',
-    audioOnlyOn: 'Видео отключено ради звука',
+    audioOnlyOn: 'Видео отключено, чтобы звук был лучше',
     backToLobby: 'В комнату ожидания',
     backToSchedule: 'К расписанию',
-    joinHere: 'Подключиться на этом устройстве',
-    joinAgain: 'Подключиться снова',
+    joinHere: 'Продолжить на этом устройстве',
+    joinAgain: 'Присоединиться снова',
     minutes: '{{number}} мин',
     leave: 'Выйти',
     stay: 'Остаться',
     leaveTitle: {
-      lesson: 'Выйти с урока?',
-      consultation: 'Выйти из консультации?',
+      lesson: 'Покинуть урок?',
+      consultation: 'Покинуть консультацию?',
     },
     leaveMessage: 'Пока занятие идёт, можно вернуться.',
     hostLeaveMessage: {
@@ -191,8 +183,8 @@ export const roomExit = defineNamespace({
       consultation: 'Если вы выйдете, консультация продолжится, а гость будет вас ждать.',
     },
     leaveConfirm: {
-      lesson: 'Выйти с урока',
-      consultation: 'Выйти из консультации',
+      lesson: 'Покинуть урок',
+      consultation: 'Покинуть консультацию',
     },
     end: {
       lesson: 'Завершить урок для всех',
@@ -212,8 +204,8 @@ export const roomExit = defineNamespace({
       consultation: 'Консультация завершена',
     },
     replaced: {
-      title: 'Вы подключились с другого устройства',
-      message: 'Звонок продолжается там. Одновременно можно быть только с одного устройства.',
+      title: 'Вы присоединились с другого устройства',
+      message: 'Звонок продолжается там. Участвовать можно только с одного устройства.',
     },
     removed: {
       title: 'Вас удалили с урока',
@@ -221,11 +213,7 @@ export const roomExit = defineNamespace({
     },
     readmitted: {
       title: 'Можно возвращаться',
-      message: 'Учитель разрешил вам вернуться на урок.',
-    },
-    not_enrolled: {
-      title: 'Вы не записаны на этот урок',
-      message: 'Если это ошибка, скажите учителю или ментору.',
+      message: 'Вам разрешили вернуться на урок.',
     },
     not_open: {
       title: 'Занятие ещё не началось',
@@ -240,7 +228,7 @@ export const roomExit = defineNamespace({
       message: 'Камера и микрофон выключены. Проверьте интернет и подключитесь снова.',
     },
     failed: {
-      title: 'Не удалось подключиться',
+      title: 'Не удалось присоединиться',
       message: 'Что-то пошло не так. Вернитесь и попробуйте ещё раз.',
     },
   },

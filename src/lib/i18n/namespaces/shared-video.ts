@@ -79,13 +79,13 @@ export const sharedVideo = defineNamespace({
       video_url_invalid: 'Це не схоже на посилання. Скопіюйте адресу відео та вставте її сюди.',
       video_url_insecure: 'Посилання на відеофайл має починатися з https.',
       video_url_unsupported:
-        'Потрібне посилання на одне відео YouTube або просто на файл MP4, M4V, MOV чи WebM.',
+        'Потрібне посилання на одне відео YouTube або пряме посилання на файл MP4, M4V, MOV чи WebM.',
       video_changed: 'Це відео вже не показують.',
       video_during_groups: 'Поверніть усіх із груп, щоб дивитися разом.',
     },
   },
   ru: {
-    title: 'Общий просмотр',
+    title: 'Совместный просмотр',
     shortcut: 'Видео',
     kinds: { file: 'Видео', youtube: 'Видео с YouTube', recording: 'Запись урока' },
     captions: {
@@ -120,7 +120,7 @@ export const sharedVideo = defineNamespace({
       video_url_invalid: 'Это не похоже на ссылку. Скопируйте адрес видео и вставьте его сюда.',
       video_url_insecure: 'Ссылка на видеофайл должна начинаться с https.',
       video_url_unsupported:
-        'Нужна ссылка на одно видео YouTube или прямо на файл MP4, M4V, MOV или WebM.',
+        'Нужна ссылка на одно видео YouTube или прямая ссылка на файл MP4, M4V, MOV или WebM.',
       video_changed: 'Это видео больше не показывают.',
       video_during_groups: 'Верните всех из групп, чтобы смотреть вместе.',
     },
