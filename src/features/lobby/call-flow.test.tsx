@@ -94,6 +94,19 @@ describe('a waiting student', () => {
     expect(await screen.findByText('Room')).toBeOnTheScreen();
   });
 
+  test('reaches the waiting screen without a tap after the first request failed', async () => {
+    fakeServer.onRequest(`GET /lessons/${ROOM_ID}`, () => {
+      throw new ApiError('timeout');
+    });
+    renderLobby();
+    await screen.findByRole('button', { name: 'Try again' });
+    fakeServer.onRequest(`GET /lessons/${ROOM_ID}`, () => lesson);
+
+    await act(() => jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS));
+
+    expect(await screen.findByTestId('lobby-waiting')).toBeOnTheScreen();
+  });
+
   test('does not poll while the socket is up', async () => {
     renderLobby();
     await screen.findByTestId('lobby-waiting');

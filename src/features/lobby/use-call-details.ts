@@ -64,7 +64,8 @@ export function useCallDetails(kind: CallKind, roomId: string): CallDetailsResul
     // A cached `scheduled` followed by a fresh `live` would admit a user who never waited.
     gcTime: 0,
     meta: { persist: false },
-    refetchInterval: subscription.isSubscribed ? false : POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      subscription.isSubscribed && !state.error ? false : POLL_INTERVAL_MS,
   });
 
   useEffect(() => {

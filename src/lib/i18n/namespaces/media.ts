@@ -60,7 +60,7 @@ export const media = defineNamespace({
     background: 'Фон',
     openGallery: 'Галерея',
     backgrounds: {
-      none: 'Немає',
+      none: 'Без фону',
       blur: 'Розмиття',
       library: 'Книги',
       classroom: 'Клас',
@@ -80,7 +80,7 @@ export const media = defineNamespace({
       microphone_unavailable:
         'Мікрофон не відповідає. Закрийте інші застосунки, що його використовують.',
       effect_unavailable: 'Цей фон тут не працює, тому камера лишається вимкненою.',
-      muted_by_host: 'Ведучий вимкнув ваш мікрофон.',
+      muted_by_host: 'Вам вимкнули мікрофон.',
       picture_failed: 'Не вдалося відкрити це зображення. Спробуйте інше.',
     },
   },
@@ -102,7 +102,7 @@ export const media = defineNamespace({
     background: 'Фон',
     openGallery: 'Галерея',
     backgrounds: {
-      none: 'Нет',
+      none: 'Без фона',
       blur: 'Размытие',
       library: 'Книги',
       classroom: 'Класс',
@@ -122,7 +122,7 @@ export const media = defineNamespace({
       microphone_unavailable:
         'Микрофон не отвечает. Закройте другие приложения, которые его используют.',
       effect_unavailable: 'Этот фон здесь не работает, поэтому камера остаётся выключенной.',
-      muted_by_host: 'Ведущий выключил ваш микрофон.',
+      muted_by_host: 'Вам выключили микрофон.',
       picture_failed: 'Не удалось открыть это изображение. Попробуйте другое.',
     },
   },
