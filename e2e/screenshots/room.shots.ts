@@ -1,4 +1,5 @@
 import { expect, test } from '../harness';
+import { createConsultation, readInvitationLink } from '../support/consultation';
 import {
   closeSheet,
   dragMemberOver,
@@ -242,4 +243,23 @@ test('an absent teacher and a lost connection', async ({
   await student.context.clock.fastForward(61_000);
   await expect(student.page.getByText('The connection was lost')).toBeVisible();
   await student.capture('connection-lost');
+});
+
+test('a guest in a consultation', async ({ school, openClient, connectSocket, mailbox }) => {
+  const mentor = await school.createUser({ role: 'mentor' });
+  const { id, guestEmail } = await createConsultation(school, mentor, 5);
+  const link = await readInvitationLink(mailbox, guestEmail);
+  const guest = await openClient(null, { path: link.pathname });
+  await guest.page.getByLabel('Your name').fill(LONG_NAME);
+  await getButton(guest, 'Continue').click();
+  await expect(guest.page.getByTestId('lobby-waiting')).toBeVisible();
+  await guest.capture('guest-waiting');
+
+  await school.request(mentor, 'POST', `/consultations/${id}/open`);
+  await guest.waitForRoom();
+  await joinPeers(connectSocket, { id }, [mentor]);
+  await guest.capture('guest');
+  await school.request(mentor, 'POST', `/consultations/${id}/end`);
+  await expect(guest.page.getByText('The consultation has ended')).toBeVisible();
+  await guest.capture('guest-ended');
 });

@@ -50,7 +50,7 @@ export const polls = defineNamespace({
     title: 'Опитування',
     newPoll: 'Нове опитування',
     results: 'Результати опитування',
-    status: { open: 'Триває', closed: 'Завершено' },
+    status: { open: 'Опитування триває', closed: 'Опитування завершено' },
     turnout: 'Голосів: {{voted}} з {{total}}',
     voteCount: {
       one: '{{count}} голос',
@@ -99,7 +99,7 @@ export const polls = defineNamespace({
     title: 'Опрос',
     newPoll: 'Новый опрос',
     results: 'Результаты опроса',
-    status: { open: 'Идёт', closed: 'Завершён' },
+    status: { open: 'Идёт опрос', closed: 'Опрос завершён' },
     turnout: 'Голосов: {{voted}} из {{total}}',
     voteCount: {
       one: '{{count}} голос',
