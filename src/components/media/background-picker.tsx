@@ -83,16 +83,14 @@ function Option({ label, isSelected, onPress, icon, picture }: OptionProps): Rea
       <View aria-hidden className={`rounded-2xl border-2 p-0.5 ${ringClass}`}>
         <View className="h-[52px] w-[60px] items-center justify-center overflow-hidden rounded-xl bg-control">
           {icon && <Icon name={icon} size={22} />}
-          {picture !== undefined && (
-            <Image source={picture} style={StyleSheet.absoluteFill} />
-          )}
+          {picture !== undefined && <Image source={picture} style={StyleSheet.absoluteFill} />}
         </View>
       </View>
       <Text
         variant="chip"
         weight={isSelected ? 'semibold' : 'regular'}
         color={isSelected ? 'accent' : 'secondary'}
-        className="px-0.5"
+        className="px-1"
       >
         {label}
       </Text>

@@ -29,7 +29,8 @@ export function RoomStage(): ReactElement {
   const isInGroup = useIsInGroup();
   const isHostOutsideGroups = useAreGroupsRunning() && isHost && !isInGroup;
 
-  if (isHostOutsideGroups && stage === null) return <GroupsOverview Badge={HandBadge} />;
+  // A shared video cannot play while groups run. It is back on the stage after "Return all".
+  if (isHostOutsideGroups && stage !== 'board') return <GroupsOverview Badge={HandBadge} />;
   return (
     <>
       {stage === 'video' && (

@@ -7,9 +7,9 @@ import {
   ShortcutChip,
   ToolButton,
   useAreGroupsRunning,
-  useHasStage,
   useIsHost,
   useIsInGroup,
+  useLayoutStore,
   usePresenceStore,
   useRoomKind,
 } from '../presence';
@@ -38,8 +38,8 @@ export function GroupsShortcuts(): ReactElement | null {
   const roomId = usePresenceStore((state) => state.roomId);
   const isInGroup = useIsInGroup();
   const areGroupsRunning = useAreGroupsRunning();
-  const hasStage = useHasStage();
-  if (!useIsHost() || !areGroupsRunning || !(isInGroup || hasStage)) return null;
+  const isBoardShown = useLayoutStore(({ stage }) => stage === 'board');
+  if (!useIsHost() || !areGroupsRunning || !(isInGroup || isBoardShown)) return null;
 
   return (
     <>

@@ -8,7 +8,7 @@ import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
 import { useMediaSession, useMediaState } from '@/lib/media';
 
-import { useHasStage, useIsJoined, useRoomKind } from '../presence';
+import { useIsJoined, useLayoutStore, useRoomKind } from '../presence';
 import { useHasLasted } from './use-connection-timeout';
 
 interface ReconnectingProps {
@@ -64,6 +64,11 @@ function AudioOnlyButton(): ReactElement {
   );
 }
 
+/** The board and a shared video need no media connection, so the overlay never covers them. */
+function useHasStage(): boolean {
+  return useLayoutStore(({ stage }) => stage !== null);
+}
+
 function ReconnectingCard({
   hasTimedOut,
   onReturnToLobby,
@@ -86,7 +91,7 @@ function ReconnectingCard({
   );
 }
 
-/** Covers the tiles while they have no media, but no board or video, which do not need it. */
+/** Covers the parent view while the tiles in it have no media. */
 export function ReconnectingOverlay(props: ReconnectingProps): ReactElement | null {
   const hasStage = useHasStage();
   if (!useIsMediaInterrupted() || hasStage) return null;

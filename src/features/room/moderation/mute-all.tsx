@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
 import { showSnackbar } from '@/components/snackbar';
 import { playHaptic } from '@/lib/haptics';
 import { translate, useTranslation } from '@/lib/i18n';
 
-import { runRoomCommand, ToolButton } from '../presence';
+import { runRoomCommand, ToolButton, useIsNarrow } from '../presence';
 
 async function muteAll(): Promise<void> {
   playHaptic();
@@ -21,13 +22,17 @@ export function MuteAllTool(): ReactElement {
 
 export function MuteAllButton(): ReactElement {
   const t = useTranslation();
+  if (useIsNarrow()) {
+    return (
+      <IconButton
+        icon="mic-off"
+        variant="filled"
+        accessibilityLabel={t('moderation.muteAll')}
+        onPress={muteAll}
+      />
+    );
+  }
   return (
-    <Button
-      label={t('moderation.muteAll')}
-      variant="secondary"
-      size="small"
-      className="max-w-[50%]"
-      onPress={muteAll}
-    />
+    <Button label={t('moderation.muteAll')} variant="secondary" size="small" onPress={muteAll} />
   );
 }

@@ -30,10 +30,6 @@ export function useIsPanelOpen(panel: Panel): boolean {
   return useLayoutStore((state) => state.panel === panel);
 }
 
-export function useHasStage(): boolean {
-  return useLayoutStore(({ stage }) => stage !== null);
-}
-
 export function openPanel(panel: Panel): void {
   useLayoutStore.setState({ panel });
 }

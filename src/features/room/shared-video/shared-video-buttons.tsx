@@ -36,7 +36,8 @@ export function SharedVideoShortcut(): ReactNode {
   const t = useTranslation();
   const isShown = useLayoutStore((state) => state.stage === 'video');
   const hasVideo = useVideoStore((state) => state.video !== undefined);
-  if (!hasVideo || isShown) return null;
+  const areGroupsRunning = useAreGroupsRunning();
+  if (!hasVideo || isShown || areGroupsRunning) return null;
   return (
     <ShortcutChip
       icon="play-circle"
