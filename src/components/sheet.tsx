@@ -101,6 +101,9 @@ export function Sheet({
       topInset={topInset}
       snapPoints={snapPoint ? [snapPoint] : undefined}
       enableDynamicSizing={!snapPoint}
+      // The padding for an over-drag shows as blank space when a field is focused.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
       // As one accessible element, the sheet would hide its controls from VoiceOver.
