@@ -72,7 +72,7 @@ export const recordings = defineNamespace({
     more: 'Інші записи',
     thisWeek: 'Цього тижня',
     lastWeek: 'Минулого тижня',
-    emptyTitle: 'Записів ще немає',
+    emptyTitle: 'Записів поки немає',
     emptyMessage: 'Коли вчитель запише урок, його можна буде переглянути тут.',
     emptyTeacherMessage: 'Почніть запис в інструментах уроку, і він з’явиться тут.',
     watched: 'Переглянуто',
