@@ -1,21 +1,11 @@
 import { mediaServer, phoneAdapters, waitUntil, webRtc } from '.';
 
-import { CriticalTimers, LogLevel, setLogLevel } from 'livekit-client';
+import { LogLevel, setLogLevel } from 'livekit-client';
 
 import { type DeviceSettings, loadDeviceSettings } from '@/lib/media/device-settings';
 import { MediaSession } from '@/lib/media/media-session';
 
 setLogLevel(LogLevel.silent);
-
-// The SDK leaks an interval if a room disconnects while it connects, and Jest would never exit.
-const sdkIntervals: ReturnType<typeof CriticalTimers.setInterval>[] = [];
-const startInterval = CriticalTimers.setInterval;
-CriticalTimers.setInterval = (...intervalArguments) => {
-  const interval = startInterval(...intervalArguments);
-  sdkIntervals.push(interval);
-  return interval;
-};
-afterAll(() => sdkIntervals.forEach((interval) => CriticalTimers.clearInterval(interval)));
 
 let session: MediaSession | undefined;
 
