@@ -1,3 +1,4 @@
+/* eslint-disable react-hooks/exhaustive-deps -- The rule predates useEffectEvent, whose result must not be a dependency. */
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { showSnackbar } from '@/components/snackbar';
