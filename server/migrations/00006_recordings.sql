@@ -10,7 +10,7 @@ CREATE TABLE recordings (
     aspect_ratio        double precision,
     created_at          timestamptz NOT NULL -- the time of the video's first frame
 );
-CREATE INDEX recordings_lesson ON recordings (lesson_id);
+CREATE INDEX recordings_lesson ON recordings (lesson_id) INCLUDE (created_at, id);
 CREATE INDEX recordings_creation ON recordings (created_at, id);
 CREATE INDEX recordings_processing ON recordings (created_at) WHERE status = 'processing';
 

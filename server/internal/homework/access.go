@@ -12,15 +12,18 @@ import (
 	"klasno/server/internal/upload"
 )
 
+// These queries use ANY(ARRAY()) because with IN, PostgreSQL overestimates the sets and scans whole
+// tables.
+
 // visibleHomeworkSQL selects the ID of each homework that @viewer may see, with repetitions: their
 // own, that of their classes and of their mentees' classes, and any that they submitted before
 // leaving its class.
 const visibleHomeworkSQL = `
 	SELECT id FROM homework WHERE author_id = @viewer
 	UNION ALL
-	SELECT id FROM homework WHERE class_id IN (
-		SELECT class_id FROM class_members JOIN users ON users.id = user_id
-		WHERE users.id = @viewer OR users.mentor_id = @viewer)
+	SELECT id FROM homework WHERE class_id = ANY(ARRAY(
+		SELECT DISTINCT class_id FROM class_members WHERE user_id = ANY(ARRAY(
+			SELECT id FROM users WHERE id = @viewer OR mentor_id = @viewer))))
 	UNION ALL
 	SELECT homework_id FROM submissions WHERE student_id = @viewer AND status <> 'draft'
 `
@@ -29,10 +32,10 @@ const visibleHomeworkSQL = `
 // who have submitted.
 const assignedStudentsSQL = `
 	SELECT id, display_name, mentor_id FROM users
-	WHERE deactivated_at IS NULL AND id IN (
+	WHERE deactivated_at IS NULL AND id = ANY(ARRAY(
 		SELECT user_id FROM class_members WHERE class_id = h.class_id
 		UNION ALL
-		SELECT student_id FROM submissions WHERE homework_id = h.id AND status <> 'draft')
+		SELECT student_id FROM submissions WHERE homework_id = h.id AND status <> 'draft'))
 `
 
 // mayReviewSQL is true if @viewer may review the work of student on homework h.

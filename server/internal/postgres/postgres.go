@@ -78,5 +78,7 @@ func parseURL(databaseURL string) (*pgx.ConnConfig, error) {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	settings.ConnectTimeout = connectTimeout
+	// Compiling a query takes longer than any of ours runs.
+	settings.RuntimeParams["jit"] = "off"
 	return settings, nil
 }

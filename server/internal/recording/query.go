@@ -47,7 +47,8 @@ const selectViewerIDs = `
 	UNION SELECT mentor_id FROM students WHERE mentor_id IS NOT NULL`
 
 const isShareable = `recordings.status = 'ready'
-	AND lessons.class_id = (SELECT class_id FROM lessons WHERE id = @sharingLessonID)`
+	AND recordings.lesson_id = ANY(ARRAY(
+		SELECT id FROM lessons WHERE class_id = (SELECT class_id FROM lessons WHERE id = @sharingLessonID)))`
 
 const isSharingTeacher = "EXISTS (SELECT FROM lessons WHERE id = @sharingLessonID AND teacher_id = @userID)"
 
@@ -68,7 +69,7 @@ func (l *Library) ListRecordings(ctx context.Context, principal auth.Principal, 
 		condition = isShareable + " AND " + isSharingTeacher
 	}
 	if params.LessonID != nil {
-		condition += " AND lessons.id = @lessonID"
+		condition += " AND recordings.lesson_id = @lessonID"
 	}
 	if params.Cursor != nil {
 		createdAt, id, err := parseCursor(*params.Cursor)
@@ -78,8 +79,10 @@ func (l *Library) ListRecordings(ctx context.Context, principal auth.Principal, 
 		condition += " AND (recordings.created_at, recordings.id) < (@cursorTime, @cursorID)"
 		arguments["cursorTime"], arguments["cursorID"] = createdAt, id
 	}
-	order := fmt.Sprintf(" ORDER BY recordings.created_at DESC, recordings.id DESC LIMIT %d", pageSize+1)
-	rows, err := l.listDetails(ctx, condition+order, arguments)
+	// The page is chosen first, so that only its rows are joined with their details.
+	const order = " ORDER BY recordings.created_at DESC, recordings.id DESC"
+	pageIDs := fmt.Sprintf("SELECT id FROM recordings WHERE %s%s LIMIT %d", condition, order, pageSize+1)
+	rows, err := l.listDetails(ctx, "recordings.id = ANY(ARRAY("+pageIDs+"))"+order, arguments)
 	if err != nil {
 		return api.RecordingList{}, err
 	}

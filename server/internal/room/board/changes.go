@@ -42,6 +42,7 @@ func listChanges(db *gorm.DB, board Board, afterRevision int) (api.BoardChanges,
 	}
 	var strokes []Stroke
 	err := selectVisible(db, board.SpaceID).Where("revision > ?", afterRevision).
+		Omit("space_id", "author_user_id", "created_at", "deleted_at", "deleted_revision").
 		Order("revision").Limit(maxPageStrokeCount + 1).Find(&strokes).Error
 	if err != nil {
 		return changes, err
