@@ -12,7 +12,7 @@ import { type PublisherOptions, startVideoPublishers } from './video-publishers'
 
 export { expect } from '@playwright/test';
 export type { Client, Mailbox, School, SocketClient, Stack, TestUser };
-export type { Classroom, TestLesson } from './school';
+export type { Classroom } from './school';
 
 export type OpenClient = (user: TestUser | null, options?: ClientOptions) => Promise<Client>;
 

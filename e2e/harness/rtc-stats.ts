@@ -1,16 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-export interface InboundTrack {
-  trackId: string;
-  participantId: string;
-  kind: 'audio' | 'video';
-  bytesReceived: number;
-  packetsReceived: number;
-  framesDecoded: number;
-  frameWidth: number;
-  frameHeight: number;
-  totalAudioEnergy: number;
-}
+import type { InboundTrackStats, MediaStats } from '../../dev/stand-ins/media/stats';
 
 export interface RtcStats {
   framesDecoded: number;
@@ -18,12 +8,12 @@ export interface RtcStats {
   audioEnergy: number;
   bytesReceived: number;
   bytesSent: number;
-  inboundTracks: InboundTrack[];
+  inboundTracks: InboundTrackStats[];
 }
 
 interface MediaWindow {
   klasnoMedia: {
-    getStats(): Promise<{ inbound: InboundTrack[]; bytesSent: number; bytesReceived: number }>;
+    getStats(): Promise<MediaStats>;
   };
 }
 
@@ -33,7 +23,7 @@ export async function getRtcStats(page: Page): Promise<RtcStats> {
   const { inbound, bytesReceived, bytesSent } = await page.evaluate(() =>
     (window as unknown as MediaWindow).klasnoMedia.getStats(),
   );
-  const sumCounter = (kind: InboundTrack['kind'], counter: Counter): number =>
+  const sumCounter = (kind: InboundTrackStats['kind'], counter: Counter): number =>
     inbound
       .filter((track) => track.kind === kind)
       .reduce((total, track) => total + track[counter], 0);
@@ -68,7 +58,7 @@ export type Senders = number | { id: string }[];
  */
 export async function expectMediaFrom(
   page: Page,
-  kind: InboundTrack['kind'],
+  kind: InboundTrackStats['kind'],
   senders: Senders,
 ): Promise<void> {
   const counter = kind === 'video' ? 'framesDecoded' : 'totalAudioEnergy';

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
 import { colors } from '@/lib/theme';
+import { countCodePoints } from '@/lib/validation';
 
 /** In code points after trimming, as the server counts. */
 const MESSAGE_MAX_LENGTH = 1000;
@@ -30,7 +31,7 @@ export function MessageComposer({
 }: MessageComposerProps): ReactElement {
   const t = useTranslation();
   const text = value.trim();
-  const length = [...text].length;
+  const length = countCodePoints(text);
   const excessLength = length - MESSAGE_MAX_LENGTH;
 
   if (disabledReason) {

@@ -15,17 +15,23 @@ export const emailSchema = string()
     excludeEmptyString: true,
   });
 
-/** A required text whose trimmed length, in code points as on the server, is within the limits. */
+/** The length of a text as the server counts it. */
+export function countCodePoints(text: string): number {
+  return [...text.trim()].length;
+}
+
+/** A required text whose length is within the limits. */
 export function createTextSchema(
   limits: { min?: number; max: number },
   lengthMessage: TranslationKey,
+  requiredMessage: TranslationKey = 'common.required',
 ): StringSchema<string> {
   const { min = 1, max } = limits;
   return string()
     .trim()
-    .required(toMessage('common.required'))
+    .required(requiredMessage)
     .test('length', lengthMessage, (text) => {
-      const codePointCount = [...text].length;
+      const codePointCount = countCodePoints(text);
       return codePointCount === 0 || (codePointCount >= min && codePointCount <= max);
     });
 }

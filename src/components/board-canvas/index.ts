@@ -1,6 +1,6 @@
 export { BoardCanvas } from './board-canvas';
 export { BoardSurface } from './board-surface';
-export { decodePath, getDrawing, getFontSize, getLineWidth, normalizePoints } from './drawing';
+export { decodePath, getDrawing, getLineWidth, normalizePoints } from './drawing';
 export type { BoardStroke, Drawing, DrawingStyle } from './drawing';
 export { BOARD_SIZE, toBoardPoint, type Point } from './geometry';
 export { createOutlinePath, getOutline } from './outline';

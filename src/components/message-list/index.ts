@@ -1,2 +1,2 @@
 export { MessageList } from './message-list';
-export type { MessageListItem, MessageStatus } from './message-list-item';
+export type { MessageListItem } from './message-list-item';

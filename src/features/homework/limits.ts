@@ -1,6 +1,7 @@
 import { string } from 'yup';
 
 import { toMessage } from '@/lib/validation';
+import { countCodePoints } from '@/lib/validation';
 
 /** The server's limits. Lengths count code points after trimming. */
 export const MAX_FILE_COUNT = 5;
@@ -10,7 +11,7 @@ export const MAX_GRADE_LENGTH = 20;
 const MAX_TEXT_LENGTH = 20_000;
 
 export function isTextTooLong(text: string): boolean {
-  return [...text.trim()].length > MAX_TEXT_LENGTH;
+  return countCodePoints(text) > MAX_TEXT_LENGTH;
 }
 
 /** An optional homework text or comment. */

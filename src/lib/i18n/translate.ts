@@ -6,7 +6,7 @@ import { getErrorCode } from '@/lib/api/api-error';
 import { collectMessages, type Locale, LOCALES, type TranslationKey } from './catalog';
 import { getLocale, useLocale } from './locale-store';
 
-export type TranslationValues = Record<string, string | number | undefined>;
+type TranslationValues = Record<string, string | number | undefined>;
 export type Translate = (key: TranslationKey, values?: TranslationValues) => string;
 
 const i18n = new I18n();

@@ -6,7 +6,7 @@ const SILENCE_DECIBELS = -54;
 type LevelListener = (level: number) => void;
 
 /** Maps an amplitude to a level from 0 to 1 on a decibel scale, as loudness is perceived. */
-export function convertAmplitudeToLevel(amplitude: number): number {
+function convertAmplitudeToLevel(amplitude: number): number {
   const decibels = 20 * Math.log10(amplitude);
   return Math.min(1, Math.max(0, 1 - decibels / SILENCE_DECIBELS));
 }

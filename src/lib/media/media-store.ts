@@ -67,7 +67,7 @@ export function createMediaStore(settings: DeviceSettings): MediaStore {
   }));
 }
 
-export function selectIsDeviceOn(state: MediaState, device: CaptureDevice): boolean {
+function selectIsDeviceOn(state: MediaState, device: CaptureDevice): boolean {
   return device === 'camera' ? state.isCameraOn : state.isMicOn;
 }
 

@@ -2,13 +2,14 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { object, string } from 'yup';
+import { object } from 'yup';
 
 import type { Point } from '@/components/board-canvas';
 import { Button } from '@/components/button';
 import { FormTextField } from '@/components/form-text-field';
 import { Sheet } from '@/components/sheet';
 import { useTranslation } from '@/lib/i18n';
+import { createTextSchema } from '@/lib/validation';
 
 import { queueStrokes } from './board-commands';
 import { useToolStore } from './board-store';
@@ -16,10 +17,7 @@ import { useToolStore } from './board-store';
 const MAX_TEXT_LENGTH = 200;
 
 const schema = object({
-  text: string()
-    .trim()
-    .required('board.text.required')
-    .test('length', 'board.text.tooLong', (text) => [...text].length <= MAX_TEXT_LENGTH),
+  text: createTextSchema({ max: MAX_TEXT_LENGTH }, 'board.text.tooLong', 'board.text.required'),
 });
 
 interface BoardTextSheetProps {

@@ -1,4 +1,6 @@
-import { array, object, string, type InferType } from 'yup';
+import { array, object, type InferType } from 'yup';
+
+import { createTextSchema } from '@/lib/validation';
 
 export const MIN_OPTION_COUNT = 2;
 export const MAX_OPTION_COUNT = 6;
@@ -11,21 +13,19 @@ function collapseWhiteSpace(text: string): string {
 }
 
 const optionSchema = object({
-  text: string()
-    .transform(collapseWhiteSpace)
-    .required('polls.form.optionRequired')
-    .test('length', 'polls.form.optionTooLong', (text) => [...text].length <= MAX_OPTION_LENGTH),
+  text: createTextSchema(
+    { max: MAX_OPTION_LENGTH },
+    'polls.form.optionTooLong',
+    'polls.form.optionRequired',
+  ).transform(collapseWhiteSpace),
 });
 
 export const pollSchema = object({
-  question: string()
-    .transform(collapseWhiteSpace)
-    .required('polls.form.questionRequired')
-    .test(
-      'length',
-      'polls.form.questionTooLong',
-      (text) => [...text].length <= MAX_QUESTION_LENGTH,
-    ),
+  question: createTextSchema(
+    { max: MAX_QUESTION_LENGTH },
+    'polls.form.questionTooLong',
+    'polls.form.questionRequired',
+  ).transform(collapseWhiteSpace),
   options: array(optionSchema)
     .required()
     .test('unique', (options, context) => {

@@ -40,7 +40,7 @@ export function selectIsInGroup(state: PresenceState): boolean {
 }
 
 /** Returns the number of the group whose ID is `spaceId`; undefined for the main room. */
-export function findGroupNumber(state: PresenceState, spaceId: string): number | undefined {
+function findGroupNumber(state: PresenceState, spaceId: string): number | undefined {
   return state.groups.find((group) => group.id === spaceId)?.number;
 }
 

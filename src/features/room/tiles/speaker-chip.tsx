@@ -16,7 +16,7 @@ interface SpeakerChipProps {
 }
 
 /** The chip outlasts a pause between words, so that it does not flicker and can be pressed. */
-export const SPEAKER_HOLD_MS = 2000;
+const SPEAKER_HOLD_MS = 2000;
 
 /** Names the loudest speaker whose tile is on another page. A press shows that page. */
 export function SpeakerChip({
