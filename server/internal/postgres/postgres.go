@@ -30,7 +30,8 @@ func Open(databaseURL string, poolSize int) (*gorm.DB, error) {
 	if err != nil {
 		return nil, err
 	}
-	pool := stdlib.OpenDB(*settings)
+	// Without a ping, each connection that died in an outage fails one request after it.
+	pool := stdlib.OpenDB(*settings, stdlib.OptionShouldPing(func(context.Context, stdlib.ShouldPingParams) bool { return true }))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	pool.SetConnMaxIdleTime(maxConnIdleTime)
