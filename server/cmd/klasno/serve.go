@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net"
 	"os"
+	"runtime/debug"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/jonboulle/clockwork"
@@ -17,12 +18,19 @@ import (
 	"klasno/server/internal/postgres"
 )
 
+// defaultGCPercent trades memory for fewer collections, each of which scans the stacks of every
+// socket's goroutines and delays their events.
+const defaultGCPercent = 250
+
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
 		Use:   "serve",
 		Short: "Apply pending migrations and run the server",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
+			if os.Getenv("GOGC") == "" {
+				debug.SetGCPercent(defaultGCPercent)
+			}
 			return withApp(command.Context(), func(ctx context.Context, application *app.App) error {
 				listener, err := new(net.ListenConfig).Listen(ctx, "tcp", application.Config.ListenAddress)
 				if err != nil {
