@@ -1,7 +1,6 @@
 import { string } from 'yup';
 
-import { toMessage } from '@/lib/validation';
-import { countCodePoints } from '@/lib/validation';
+import { countCodePoints, toMessage } from '@/lib/validation';
 
 /** The server's limits. Lengths count code points after trimming. */
 export const MAX_FILE_COUNT = 5;
