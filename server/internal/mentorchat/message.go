@@ -49,7 +49,7 @@ func (s *Service) SendMessage(ctx context.Context, sender auth.Principal, thread
 		})
 		return err
 	})
-	if err == nil && isNew {
+	if s.sendRetries.RecordAttempt(input.ClientID, isNew, err) {
 		s.publisher.Publish("mentor:message", message, members.listChannels()...)
 	}
 	return message, err

@@ -37,11 +37,15 @@ type Service struct {
 	clock        clockwork.Clock
 	publisher    event.Publisher
 	sendThrottle *throttle.Throttle
+	sendRetries  *event.RetryTracker
 }
 
 // NewService returns a Service on db.
 func NewService(db *gorm.DB, clock clockwork.Clock, publisher event.Publisher) *Service {
-	return &Service{db: db, clock: clock, publisher: publisher, sendThrottle: throttle.New(clock, sendBurst, sendInterval)}
+	return &Service{
+		db: db, clock: clock, publisher: publisher,
+		sendThrottle: throttle.New(clock, sendBurst, sendInterval), sendRetries: event.NewRetryTracker(),
+	}
 }
 
 // ListThreads returns the viewer's threads, and first creates those that a roster change has made possible.

@@ -12,6 +12,7 @@ import (
 
 	"klasno/server/internal/api"
 	"klasno/server/internal/apperror"
+	"klasno/server/internal/event"
 	"klasno/server/internal/room"
 )
 
@@ -20,11 +21,13 @@ type Service struct {
 	db    *gorm.DB
 	clock clockwork.Clock
 	rooms *room.Registry
+	// retries is keyed by room ID, because each event carries all of a room's hands.
+	retries *event.RetryTracker
 }
 
 // NewService returns a Service.
 func NewService(db *gorm.DB, clock clockwork.Clock, rooms *room.Registry) *Service {
-	return &Service{db: db, clock: clock, rooms: rooms}
+	return &Service{db: db, clock: clock, rooms: rooms, retries: event.NewRetryTracker()}
 }
 
 // SetHand raises or lowers the caller's hand, or lowers another's for the host. Raising a raised
@@ -80,13 +83,13 @@ func (s *Service) AddToSnapshot(ctx context.Context, current *room.Room, _ *room
 
 func (s *Service) applyChange(ctx context.Context, current *room.Room, statement string, arguments ...any) error {
 	result := s.db.WithContext(ctx).Exec(statement, arguments...)
+	if s.retries.RecordAttempt(current.ID, result.RowsAffected > 0, result.Error) {
+		return s.PublishHands(ctx, current)
+	}
 	if result.Error != nil {
 		return fmt.Errorf("store hand: %w", result.Error)
 	}
-	if result.RowsAffected == 0 {
-		return nil
-	}
-	return s.PublishHands(ctx, current)
+	return nil
 }
 
 func (s *Service) listHands(ctx context.Context, roomID uuid.UUID) ([]api.Hand, error) {

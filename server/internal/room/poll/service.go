@@ -11,6 +11,7 @@ import (
 
 	"klasno/server/internal/api"
 	"klasno/server/internal/apperror"
+	"klasno/server/internal/event"
 	"klasno/server/internal/room"
 )
 
@@ -19,11 +20,13 @@ type Service struct {
 	db    *gorm.DB
 	clock clockwork.Clock
 	rooms *room.Registry
+	// Both trackers are keyed by poll ID.
+	openRetries, closeRetries *event.RetryTracker
 }
 
 // NewService returns a Service.
 func NewService(db *gorm.DB, clock clockwork.Clock, rooms *room.Registry) *Service {
-	return &Service{db: db, clock: clock, rooms: rooms}
+	return &Service{db: db, clock: clock, rooms: rooms, openRetries: event.NewRetryTracker(), closeRetries: event.NewRetryTracker()}
 }
 
 // AddToSnapshot adds the room's latest poll as viewer may see it.
@@ -45,23 +48,32 @@ func (s *Service) Open(ctx context.Context, caller room.Caller, command api.Poll
 		if err != nil {
 			return err
 		}
-		// The conflict is on the ID, or on the index that allows one open poll per room.
-		result := db.Clauses(clause.OnConflict{DoNothing: true}).Create(opened)
-		if result.Error != nil {
-			return fmt.Errorf("store poll: %w", result.Error)
-		}
-		if result.RowsAffected == 0 {
-			_, err := getPoll(db, current.ID, opened.ID)
-			if apperror.HasCode(err, api.ErrorCodeNotFound) {
-				return apperror.Conflict(api.ErrorCodePollAlreadyOpen, "room %s has an open poll, or pollId %s is taken", current.ID, opened.ID)
-			}
+		stored, isNew, err := storePoll(db, opened)
+		if !s.openRetries.RecordAttempt(opened.ID, isNew, err) || stored.Status == api.PollStatusClosed {
 			return err
 		}
 		for _, viewer := range current.ListPresent() {
-			current.PublishTo("poll:open", api.PollEvent{RoomID: current.ID, Poll: opened.toAPI(viewer)}, viewer)
+			current.PublishTo("poll:open", api.PollEvent{RoomID: current.ID, Poll: stored.toAPI(viewer)}, viewer)
 		}
 		return nil
 	})
+}
+
+// storePoll returns the existing poll, with isNew false, if the room already has one with that ID.
+func storePoll(db *gorm.DB, opened *poll) (stored *poll, isNew bool, err error) {
+	// The conflict is on the ID, or on the index that allows one open poll per room.
+	result := db.Clauses(clause.OnConflict{DoNothing: true}).Create(opened)
+	if result.Error != nil {
+		return nil, false, fmt.Errorf("store poll: %w", result.Error)
+	}
+	if result.RowsAffected > 0 {
+		return opened, true, nil
+	}
+	stored, err = getPoll(db, opened.RoomID, opened.ID)
+	if apperror.HasCode(err, api.ErrorCodeNotFound) {
+		err = apperror.Conflict(api.ErrorCodePollAlreadyOpen, "room %s has an open poll, or pollId %s is taken", opened.RoomID, opened.ID)
+	}
+	return stored, false, err
 }
 
 // CastVote stores the caller's first vote and returns the poll with its results.
@@ -79,8 +91,10 @@ func (s *Service) CastVote(ctx context.Context, caller room.Caller, command api.
 			if err := storeVote(db, target, voter, command.OptionIndex); err != nil {
 				return err
 			}
-			target.publishResults(current, "poll:vote")
 		}
+		// A resent vote publishes too: the first attempt may have failed after its commit, and the
+		// event carries totals.
+		target.publishResults(current, "poll:vote")
 		view = target.toAPI(voter)
 		return nil
 	})
@@ -110,10 +124,10 @@ func (s *Service) Close(ctx context.Context, caller room.Caller, command api.Pol
 	db := s.db.WithContext(ctx)
 	return s.rooms.WithHost(caller, command.RoomID, func(current *room.Room, _ *room.Participant) error {
 		target, err := getPoll(db, current.ID, command.PollID)
-		if err != nil || target.Status == api.PollStatusClosed {
+		if err != nil {
 			return err
 		}
-		return closePoll(db, current, target)
+		return s.closePoll(db, current, target)
 	})
 }
 
@@ -124,14 +138,17 @@ func (s *Service) CloseOpenPoll(ctx context.Context, current *room.Room) error {
 	if err != nil || target == nil {
 		return err
 	}
-	return closePoll(db, current, target)
+	return s.closePoll(db, current, target)
 }
 
-func closePoll(db *gorm.DB, current *room.Room, target *poll) error {
+func (s *Service) closePoll(db *gorm.DB, current *room.Room, target *poll) error {
 	target.Status = api.PollStatusClosed
-	if err := db.Model(target).Update("status", target.Status).Error; err != nil {
-		return fmt.Errorf("close poll %s: %w", target.ID, err)
+	result := db.Model(target).Where("status = ?", api.PollStatusOpen).Update("status", target.Status)
+	if s.closeRetries.RecordAttempt(target.ID, result.RowsAffected > 0, result.Error) {
+		target.publishResults(current, "poll:close")
 	}
-	target.publishResults(current, "poll:close")
+	if result.Error != nil {
+		return fmt.Errorf("close poll %s: %w", target.ID, result.Error)
+	}
 	return nil
 }

@@ -7,6 +7,7 @@ import (
 	"klasno/server/internal/api"
 	"klasno/server/internal/apperror"
 	"klasno/server/internal/chat"
+	"klasno/server/internal/event"
 	"klasno/server/internal/room"
 )
 
@@ -14,14 +15,15 @@ import (
 type Service struct {
 	rooms    *room.Registry
 	messages *chat.Store
+	retries  *event.RetryTracker
 }
 
 // NewService returns a Service.
 func NewService(rooms *room.Registry, messages *chat.Store) *Service {
-	return &Service{rooms: rooms, messages: messages}
+	return &Service{rooms: rooms, messages: messages, retries: event.NewRetryTracker()}
 }
 
-// SendMessage stores a message and publishes it to the caller's space, the caller included.
+// SendMessage stores a message and publishes it once to the caller's space, the caller included.
 func (s *Service) SendMessage(ctx context.Context, caller room.Caller, command api.ChatMessageCommand) (message api.ChatMessage, err error) {
 	err = s.rooms.WithParticipant(caller, command.RoomID, func(current *room.Room, sender *room.Participant) error {
 		if err := sender.RequireSpace(command.SpaceID); err != nil {
@@ -39,7 +41,7 @@ func (s *Service) SendMessage(ctx context.Context, caller room.Caller, command a
 			IsGuest:  sender.UserID == nil,
 			Text:     command.Text,
 		})
-		if isNew {
+		if s.retries.RecordAttempt(command.ClientID, isNew, err) {
 			current.PublishToSpace(sender.SpaceID, "chat:message", message)
 		}
 		return err

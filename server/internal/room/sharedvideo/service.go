@@ -13,6 +13,7 @@ import (
 
 	"klasno/server/internal/api"
 	"klasno/server/internal/apperror"
+	"klasno/server/internal/event"
 	"klasno/server/internal/room"
 )
 
@@ -35,11 +36,14 @@ type Dependencies struct {
 
 // Service runs the host's video commands. No player reports back, so no client can move the timeline.
 type Service struct {
-	deps Dependencies
+	deps        Dependencies
+	stopRetries *event.RetryTracker
 }
 
 // NewService returns a Service.
-func NewService(deps Dependencies) *Service { return &Service{deps: deps} }
+func NewService(deps Dependencies) *Service {
+	return &Service{deps: deps, stopRetries: event.NewRetryTracker()}
+}
 
 type sharedVideo struct {
 	RoomID      uuid.UUID `gorm:"primaryKey"`
@@ -109,8 +113,12 @@ func (s *Service) SetState(ctx context.Context, caller room.Caller, command api.
 // Stop removes the video. Stopping one that has been stopped or replaced changes nothing.
 func (s *Service) Stop(ctx context.Context, caller room.Caller, command api.VideoReference) error {
 	return s.deps.Rooms.WithHost(caller, command.RoomID, func(current *room.Room, _ *room.Participant) error {
-		result := s.deps.DB.WithContext(ctx).Delete(&sharedVideo{}, "room_id = ? AND id = ?", current.ID, command.VideoID)
-		if result.RowsAffected > 0 {
+		video, err := s.findVideo(ctx, current.ID)
+		if err != nil || (video != nil && video.ID != command.VideoID) {
+			return err
+		}
+		result := s.deps.DB.WithContext(ctx).Delete(&sharedVideo{}, "room_id = ?", current.ID)
+		if s.stopRetries.RecordAttempt(command.VideoID, result.RowsAffected > 0, result.Error) {
 			current.PublishToAll("video:state", api.VideoStateEvent{RoomID: current.ID})
 		}
 		return result.Error
