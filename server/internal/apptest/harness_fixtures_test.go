@@ -88,6 +88,10 @@ func (f *lessonFixture) enroll(student *actor) {
 	require.NoError(student.h.t, student.h.DB.Create(&lesson.Enrollment{LessonID: f.ID, UserID: student.ID}).Error)
 }
 
+func (f *lessonFixture) unenroll(student *actor) {
+	require.NoError(student.h.t, student.h.DB.Delete(&lesson.Enrollment{LessonID: f.ID, UserID: student.ID}).Error)
+}
+
 // joinLate enrolls a new student and joins them.
 func (f *lessonFixture) joinLate() *client {
 	student := f.teacher.h.createUser(api.RoleStudent, "Late Student")

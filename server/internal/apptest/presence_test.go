@@ -57,6 +57,31 @@ func TestRejectsJoinAfterLessonEnds(t *testing.T) {
 	f.students[0].tryJoin(f.ID).requireCode(api.ErrorCodeRoomEnded)
 }
 
+func TestRejectsJoinAsSoonAsTheEndIsCommitted(t *testing.T) {
+	h := startHarness(t)
+	f := h.startLesson(1)
+
+	require.NoError(t, h.DB.Model(&f.Lesson).Update("status", api.LessonStatusEnded).Error)
+
+	f.students[0].tryJoin(f.ID).requireCode(api.ErrorCodeRoomEnded)
+}
+
+func TestRejectsJoinAsSoonAsTheStudentIsUnenrolled(t *testing.T) {
+	f := startHarness(t).startLesson(1)
+
+	f.unenroll(f.students[0])
+
+	f.students[0].tryJoin(f.ID).requireCode(api.ErrorCodeNotEnrolled)
+}
+
+func TestRefusesMediaAccessAsSoonAsTheStudentIsUnenrolled(t *testing.T) {
+	f := startHarness(t).startLesson(1)
+
+	f.unenroll(f.students[0])
+
+	f.students[0].requestMediaAccess(f.ID).requireCode(api.ErrorCodeNotEnrolled)
+}
+
 func TestRefusesStudentWhoIsNotEnrolledByHTTPSocketAndMedia(t *testing.T) {
 	h := startHarness(t)
 	f := h.startLesson(1)

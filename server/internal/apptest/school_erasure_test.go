@@ -1,6 +1,7 @@
 package apptest
 
 import (
+	"encoding/json"
 	"io/fs"
 	"os"
 	"strings"
@@ -83,6 +84,52 @@ func TestErasedStudentLeavesNoPersonalDataOrFiles(t *testing.T) {
 
 	h.requireNoTrace(student)
 	require.Equal(t, expectedFiles, h.listDataFiles())
+}
+
+// eraseDuringLesson erases a student who has chatted and raised a hand, and runs the sweep.
+func (h schoolHarness) eraseDuringLesson(f *lessonFixture) *client {
+	student := f.joinLate()
+	student.sendChat(privateText).requireOK()
+	student.raiseHand()
+	h.erase(student.actor)
+	h.runJob("sweep-rooms")
+	return student
+}
+
+func (h schoolHarness) requireNoTraceInSnapshot(snapshot api.RoomSnapshot, subject *client) {
+	encoded, err := json.Marshal(snapshot)
+	require.NoError(h.t, err)
+	for _, trace := range []string{subject.ID.String(), subject.DisplayName, privateText} {
+		require.NotContains(h.t, string(encoded), trace)
+	}
+}
+
+func TestErasedStudentIsAbsentFromLaterSnapshots(t *testing.T) {
+	h := startSchool(t)
+	f := h.startLesson(1)
+
+	erased := h.eraseDuringLesson(f)
+
+	h.requireNoTraceInSnapshot(f.students[0].join(f.ID).snapshot, erased)
+}
+
+func TestErasureSendsConnectedParticipantsASnapshotWithoutTheStudent(t *testing.T) {
+	h := startSchool(t)
+	f := h.startLesson(1)
+
+	erased := h.eraseDuringLesson(f)
+
+	h.requireNoTraceInSnapshot(receiveLatest[api.RoomSnapshot](f.clients[0], "room:snapshot"), erased)
+}
+
+func TestUnenrolledStudentStaysListedAsLeft(t *testing.T) {
+	h := startHarness(t)
+	f := h.startLesson(1)
+
+	f.unenroll(f.students[0])
+	h.runJob("sweep-rooms")
+
+	require.Equal(t, []api.Presence{api.PresenceConnected, api.PresenceLeft}, listPresences(f.teacher.join(f.ID).snapshot))
 }
 
 func TestErasureDeletesConsultationsThatTheUserAttendedAsAGuest(t *testing.T) {

@@ -24,6 +24,8 @@ type Meeting struct {
 	OpenedAt         *time.Time
 	AutoEndsAt       *time.Time
 	RecordingEnabled bool
+	// ReadSequence orders this process's reads of meetings by their start.
+	ReadSequence uint64
 }
 
 // GetRole returns the role in which id may attend, or not_enrolled.
@@ -38,6 +40,20 @@ func (m Meeting) GetRole(id uuid.UUID) (api.ParticipantRole, error) {
 	default:
 		return api.ParticipantRoleStudent, nil
 	}
+}
+
+// IsMember reports whether participant may still attend in their role.
+func (m Meeting) IsMember(participant *Participant) bool {
+	role, err := m.GetRole(participant.ID)
+	return err == nil && role == participant.Role
+}
+
+// RequireAccess returns the error of GetRole or RequireLive unless id may attend now.
+func (m Meeting) RequireAccess(id uuid.UUID) error {
+	if _, err := m.GetRole(id); err != nil {
+		return err
+	}
+	return m.RequireLive()
 }
 
 // RequireLive returns room_not_open or room_ended unless the meeting is live.

@@ -39,7 +39,7 @@ func (g *Registry) WithMeeting(ctx context.Context, meeting Meeting, action func
 	room := g.getOrAddRoom(meeting.ID)
 	room.mutex.Lock()
 	defer room.mutex.Unlock()
-	room.Meeting = meeting
+	room.UpdateMeeting(meeting)
 	if !room.isLoaded {
 		if err := room.load(ctx); err != nil {
 			return err
@@ -116,7 +116,7 @@ func (g *Registry) CountPresent(roomID uuid.UUID) int {
 func (g *Registry) ListSessionIDs() []uuid.UUID {
 	var sessionIDs []uuid.UUID
 	for _, roomID := range g.ListLoadedIDs() {
-		_ = g.WithRoom(roomID, func(room *Room) error { // a room that is not loaded has nobody
+		_ = g.lockRoom(roomID, func(room *Room) error { // a room that is not loaded has nobody
 			for _, participant := range room.ListPresent() {
 				sessionIDs = append(sessionIDs, participant.SessionID)
 			}

@@ -52,6 +52,13 @@ func (r *Room) RequireOpen() error {
 	return nil
 }
 
+// UpdateMeeting replaces Meeting, unless the room already holds a later read.
+func (r *Room) UpdateMeeting(meeting Meeting) {
+	if meeting.ReadSequence >= r.Meeting.ReadSequence {
+		r.Meeting = meeting
+	}
+}
+
 // FindParticipant returns the participant with id in any presence, or nil.
 func (r *Room) FindParticipant(id uuid.UUID) *Participant {
 	index := slices.IndexFunc(r.Participants, func(participant *Participant) bool { return participant.ID == id })

@@ -58,8 +58,8 @@ func (s *Service) Sweep(ctx context.Context) error {
 	return errors.Join(statusErr, sweeps.Wait())
 }
 
-// SweepRoom evicts whoever may no longer attend, times out lost connections, updates the host's
-// absence and reconciles the media server. It closes the room if its meeting is over.
+// SweepRoom evicts whoever may no longer attend, drops erased users, times out lost connections,
+// updates the host's absence and reconciles the media server. It closes the room if its meeting is over.
 func (s *Service) SweepRoom(ctx context.Context, roomID uuid.UUID) error {
 	ctx, cancel := context.WithTimeout(ctx, operationTimeout)
 	defer cancel()
@@ -82,7 +82,7 @@ func (s *Service) SweepRoom(ctx context.Context, roomID uuid.UUID) error {
 }
 
 func (s *Service) sweepLiveRoom(ctx context.Context, meeting room.Meeting) error {
-	if err := s.evictNonMembers(ctx, meeting); err != nil {
+	if err := s.applyMembership(ctx, meeting); err != nil {
 		return err
 	}
 	// An unreachable media server carries nobody's media.
@@ -106,40 +106,6 @@ func (s *Service) sweepLiveRoom(ctx context.Context, meeting room.Meeting) error
 	if previousCount, _ := s.publishedCounts.Swap(meeting.ID, presentCount); previousCount != presentCount {
 		s.publishAttendance(meeting.ID, meeting.ListMemberIDs()...)
 	}
-	return err
-}
-
-func (s *Service) evictNonMembers(ctx context.Context, meeting room.Meeting) error {
-	evictedIDsBySpace := map[uuid.UUID][]uuid.UUID{}
-	err := s.Rooms.WithRoom(meeting.ID, func(current *room.Room) error {
-		isNonMember := func(participant *room.Participant) bool {
-			role, err := meeting.GetRole(participant.ID)
-			return err != nil || role != participant.Role
-		}
-		if slices.ContainsFunc(current.ListPresent(), isNonMember) {
-			// Someone may have been enrolled, and have joined, since meeting was read.
-			var err error
-			if meeting, err = s.getMeeting(ctx, meeting.ID); err != nil {
-				return err
-			}
-		}
-		current.Meeting = meeting
-		for _, participant := range current.ListPresent() {
-			if !isNonMember(participant) {
-				continue
-			}
-			reason := api.ExitReasonNotEnrolled
-			if participant.Role == api.ParticipantRoleGuest {
-				reason = api.ExitReasonReplaced
-			}
-			evictedIDsBySpace[participant.SpaceID] = append(evictedIDsBySpace[participant.SpaceID], participant.ID)
-			if err := errors.Join(current.Evict(ctx, participant, reason), s.Hands.PublishHands(ctx, current)); err != nil {
-				return err
-			}
-		}
-		return nil
-	})
-	s.revokeMediaAccess(ctx, meeting.ID, evictedIDsBySpace)
 	return err
 }
 
