@@ -12,11 +12,11 @@ import (
 	"github.com/google/uuid"
 
 	"klasno/server/internal/api"
+	"klasno/server/internal/lesson"
 )
 
 const (
 	schedulePollInterval = 5 * time.Second
-	joinWindow           = 15 * time.Minute
 	maxLessonDuration    = 9 * time.Hour
 )
 
@@ -28,13 +28,13 @@ func followSchedule(ctx context.Context, user user, userID uuid.UUID, clips *cli
 	isAttended := map[uuid.UUID]bool{}
 	for {
 		lessons, err := listCurrentLessons(ctx, user)
-		for _, lesson := range lessons {
-			if lesson.Teacher.ID == userID {
-				err = errors.Join(err, updateLessonStatus(ctx, user, lesson))
+		for _, details := range lessons {
+			if details.Teacher.ID == userID {
+				err = errors.Join(err, updateLessonStatus(ctx, user, details))
 			}
-			if isJoinable(lesson) && !isAttended[lesson.ID] {
-				isAttended[lesson.ID] = true
-				attendees.Go(func() { newAttendee(user, lesson.ID, clips, newBehavior()).attend(ctx) })
+			if isJoinable(details) && !isAttended[details.ID] {
+				isAttended[details.ID] = true
+				attendees.Go(func() { newAttendee(user, details.ID, clips, newBehavior()).attend(ctx) })
 			}
 		}
 		if err != nil {
@@ -49,24 +49,24 @@ func followSchedule(ctx context.Context, user user, userID uuid.UUID, clips *cli
 func listCurrentLessons(ctx context.Context, user user) ([]api.Lesson, error) {
 	query := url.Values{
 		"from": {time.Now().Add(-maxLessonDuration).Format(time.RFC3339)},
-		"to":   {time.Now().Add(joinWindow).Format(time.RFC3339)},
+		"to":   {time.Now().Add(lesson.JoinLeadTime).Format(time.RFC3339)},
 	}
 	var list api.LessonList
 	err := user.api.Call(ctx, http.MethodGet, "/lessons?"+query.Encode(), nil, &list)
 	return list.Lessons, err
 }
 
-func isJoinable(lesson api.Lesson) bool {
-	isUpcoming := lesson.Status == api.LessonStatusScheduled && time.Now().Before(lesson.EndsAt)
-	return isUpcoming || lesson.Status == api.LessonStatusLive
+func isJoinable(details api.Lesson) bool {
+	isUpcoming := details.Status == api.LessonStatusScheduled && time.Now().Before(details.EndsAt)
+	return isUpcoming || details.Status == api.LessonStatusLive
 }
 
-func updateLessonStatus(ctx context.Context, user user, lesson api.Lesson) error {
-	path := "/lessons/" + lesson.ID.String()
+func updateLessonStatus(ctx context.Context, user user, details api.Lesson) error {
+	path := "/lessons/" + details.ID.String()
 	switch now := time.Now(); {
-	case lesson.Status == api.LessonStatusScheduled && isJoinable(lesson) && now.After(lesson.StartsAt):
+	case details.Status == api.LessonStatusScheduled && isJoinable(details) && now.After(details.StartsAt):
 		return user.api.Call(ctx, http.MethodPost, path+"/open", nil, nil)
-	case lesson.Status == api.LessonStatusLive && now.After(lesson.EndsAt):
+	case details.Status == api.LessonStatusLive && now.After(details.EndsAt):
 		return user.api.Call(ctx, http.MethodPost, path+"/end", nil, nil)
 	}
 	return nil

@@ -45,6 +45,18 @@ func TestReassignmentIsAnnouncedToBothTeachersAndTheClass(t *testing.T) {
 	}
 }
 
+func TestSubstituteIsToldWhenAStudentLeavesTheLobby(t *testing.T) {
+	h := startSchool(t)
+	f := h.createLesson(1)
+	student := f.students[0].connect()
+	student.emit("lobby:enter", f.reference).requireOK()
+	substitute := h.reassignToSubstitute(f.teacher).connect()
+
+	student.emit("lobby:leave", f.reference).requireOK()
+
+	require.Zero(t, receiveLatest[api.AttendanceEvent](substitute, "lesson:attendance").WaitingCount)
+}
+
 func TestSubstituteGradesUnfinishedHomework(t *testing.T) {
 	h := startSchool(t)
 	f := h.createHomework()

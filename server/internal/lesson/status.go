@@ -15,15 +15,16 @@ import (
 )
 
 const (
-	joinLeadTime = 15 * time.Minute
+	// JoinLeadTime is how long before its start a lesson can be opened and joined.
+	JoinLeadTime = 15 * time.Minute
 	autoEndDelay = 30 * time.Minute
 )
 
-// Open makes a scheduled lesson live, from joinLeadTime before its start until its end.
+// Open makes a scheduled lesson live, from JoinLeadTime before its start until its end.
 func (s *Service) Open(ctx context.Context, principal auth.Principal, id uuid.UUID) error {
 	return s.changeStatus(ctx, principal, id, api.LessonStatusScheduled, api.LessonStatusLive, func(tx *gorm.DB, row Lesson) error {
 		now := s.clock.Now()
-		if opensAt := row.StartsAt.Add(-joinLeadTime); now.Before(opensAt) || now.After(row.EndsAt) {
+		if opensAt := row.StartsAt.Add(-JoinLeadTime); now.Before(opensAt) || now.After(row.EndsAt) {
 			return apperror.Conflict(api.ErrorCodeOutsideJoinWindow, "lesson %s can be opened from %s until %s",
 				id, opensAt.Format(time.RFC3339), row.EndsAt.Format(time.RFC3339))
 		}

@@ -72,7 +72,7 @@ func (s *Service) StartGroups(ctx context.Context, caller room.Caller, command a
 
 // MoveParticipant moves a student to another group, or the host to any space.
 func (s *Service) MoveParticipant(ctx context.Context, caller room.Caller, command api.GroupMoveCommand) error {
-	revokedSpaceID := uuid.Nil
+	revokedIDsBySpace := map[uuid.UUID][]uuid.UUID{}
 	err := s.Rooms.WithHost(caller, command.RoomID, func(current *room.Room, _ *room.Participant) error {
 		participant := current.FindParticipant(command.ParticipantID)
 		if participant == nil || !participant.IsPresent() {
@@ -90,13 +90,11 @@ func (s *Service) MoveParticipant(ctx context.Context, caller room.Caller, comma
 		}
 		// The host may enter every space, and a revocation would delay their next visit.
 		if !participant.IsHost() {
-			revokedSpaceID = previousSpaceID
+			revokedIDsBySpace[previousSpaceID] = []uuid.UUID{participant.ID}
 		}
 		return s.sendSnapshots(ctx, current, participant)
 	})
-	if revokedSpaceID != uuid.Nil {
-		mediasync.LogFailure(ctx, command.RoomID, s.Media.RevokeAccess(ctx, revokedSpaceID, command.ParticipantID))
-	}
+	s.revokeMediaAccess(ctx, command.RoomID, revokedIDsBySpace)
 	return err
 }
 

@@ -30,6 +30,7 @@ func (s *Service) LeaveLobby(ctx context.Context, caller room.Caller, _ api.Room
 	if !wasWaiting {
 		return nil
 	}
+	// The lesson may have been reassigned to another host while the caller waited.
 	meeting, err := s.getMeeting(ctx, roomID)
 	if err == nil {
 		s.publishAttendance(roomID, meeting.Host.ID)

@@ -8,12 +8,11 @@ import (
 	"klasno/server/internal/api"
 	"klasno/server/internal/event"
 	"klasno/server/internal/room"
-	"klasno/server/internal/room/mediasync"
 )
 
 // RemoveParticipant cuts a student off from the room's events and media until they are readmitted.
 func (s *Service) RemoveParticipant(ctx context.Context, caller room.Caller, command api.ParticipantReference) error {
-	revokedSpaceID := uuid.Nil
+	revokedIDsBySpace := map[uuid.UUID][]uuid.UUID{}
 	err := s.Rooms.WithHost(caller, command.RoomID, func(current *room.Room, _ *room.Participant) error {
 		student, err := current.GetStudent(command.ParticipantID)
 		if err != nil {
@@ -22,16 +21,12 @@ func (s *Service) RemoveParticipant(ctx context.Context, caller room.Caller, com
 		if err := current.Remove(ctx, student); err != nil {
 			return err
 		}
-		revokedSpaceID = student.SpaceID
+		revokedIDsBySpace[student.SpaceID] = []uuid.UUID{student.ID}
+		// A student who is removed while in a group may still hold a token for the main room.
+		revokedIDsBySpace[current.ID] = []uuid.UUID{student.ID}
 		return s.Hands.Lower(ctx, current, student.ID)
 	})
-	if revokedSpaceID != uuid.Nil {
-		mediasync.LogFailure(ctx, command.RoomID, s.Media.RevokeAccess(ctx, revokedSpaceID, command.ParticipantID))
-	}
-	// A student who is removed while in a group may still hold a token for the main room.
-	if revokedSpaceID != uuid.Nil && revokedSpaceID != command.RoomID {
-		mediasync.LogFailure(ctx, command.RoomID, s.Media.RevokeAccess(ctx, command.RoomID, command.ParticipantID))
-	}
+	s.revokeMediaAccess(ctx, command.RoomID, revokedIDsBySpace)
 	return err
 }
 
