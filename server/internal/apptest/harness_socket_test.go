@@ -14,6 +14,9 @@ import (
 	"klasno/server/internal/api"
 )
 
+// socketDialer offers compression, as browsers and Android do.
+var socketDialer = websocket.Dialer{HandshakeTimeout: waitTimeout, EnableCompression: true}
+
 // client speaks the Socket.IO wire protocol directly, so that tests see events in their exact
 // order and can send malformed packets.
 type client struct {
@@ -44,7 +47,7 @@ func (a *actor) connect() *client {
 // tryConnect returns the error code of a rejected handshake.
 func (a *actor) tryConnect() (*client, api.ErrorCode) {
 	t := a.h.t
-	socket, response, err := websocket.DefaultDialer.Dial("ws"+strings.TrimPrefix(a.h.url, "http")+"/socket.io/?EIO=4&transport=websocket", nil)
+	socket, response, err := socketDialer.Dial("ws"+strings.TrimPrefix(a.h.url, "http")+"/socket.io/?EIO=4&transport=websocket", nil)
 	require.NoError(t, err)
 	require.NoError(t, response.Body.Close())
 	t.Cleanup(func() { _ = socket.Close() })

@@ -26,8 +26,6 @@ const (
 	// leaves a stale timer, which only the next ping clears.
 	pingTimeout  = pingInterval + 2*time.Second
 	eventTimeout = 5 * time.Second
-	// compressionThresholdBytes compresses snapshots but not the frequent small events.
-	compressionThresholdBytes = 8 << 10
 )
 
 // DisconnectHandler is told of a closed connection, possibly more than once.
@@ -45,11 +43,12 @@ func NewServer(clock clockwork.Clock, sessions *auth.Service) *Server {
 	options := socket.DefaultServerOptions()
 	options.SetServeClient(false)
 	options.SetTransports(types.NewSet(socket.WebSocket))
+	// Compression stays off: this limit counts bytes on the wire, and Engine.IO would inflate a
+	// message of that size to 64 MiB before any handler could refuse it.
 	options.SetMaxHttpBufferSize(maxMessageBytes)
 	options.SetPingInterval(pingInterval)
 	options.SetPingTimeout(pingTimeout)
 	options.SetConnectTimeout(pingInterval)
-	options.SetPerMessageDeflate(&types.PerMessageDeflate{Threshold: compressionThresholdBytes})
 	// The handshake carries a bearer token and no cookie, so the origin grants nothing.
 	options.SetCors(&types.Cors{Origin: "*"})
 	return &Server{io: socket.NewServer(nil, options), clock: clock, sessions: sessions}
