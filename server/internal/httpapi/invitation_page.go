@@ -28,9 +28,8 @@ var (
 		RU: "Ещё нет приложения? Установите его на телефон и откройте ссылку из письма ещё раз.",
 		EN: "No app yet? Install it on your phone, then open the link in your email again.",
 	}
-	openInAppLabel           = i18n.Text{UK: "Відкрити в застосунку", RU: "Открыть в приложении", EN: "Open in app"}
-	invalidInvitationHeading = i18n.Text{UK: "Це посилання більше не дійсне", RU: "Эта ссылка больше не действительна", EN: "This link is no longer valid"}
-	invalidInvitationBody    = i18n.Text{
+	openInAppLabel        = i18n.Text{UK: "Відкрити в застосунку", RU: "Открыть в приложении", EN: "Open in app"}
+	invalidInvitationBody = i18n.Text{
 		UK: "Його термін минув, або його замінили чи скасували. Попросіть нове в того, хто вас запросив.",
 		RU: "Её срок истёк, либо её заменили или отменили. Попросите новую у того, кто вас пригласил.",
 		EN: "It has expired, or was replaced or cancelled. Ask the person who invited you for a new one.",
@@ -55,7 +54,7 @@ func (h ConsultationHandlers) showInvitationPage(c *gin.Context) {
 		err = webpage.Render(c.Writer, c.Request, http.StatusGone, webpage.Page{
 			Locale:     locale,
 			Icon:       webpage.IconAlert,
-			Heading:    invalidInvitationHeading.Get(locale),
+			Heading:    invalidLinkHeading.Get(locale),
 			Paragraphs: []string{invalidInvitationBody.Get(locale)},
 		})
 	}

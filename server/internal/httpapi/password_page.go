@@ -99,7 +99,7 @@ func newInvalidPasswordLinkPage(locale api.Locale) webpage.Page {
 	return webpage.Page{
 		Locale:     locale,
 		Icon:       webpage.IconLink,
-		Heading:    passwordPageText.invalidHeading.Get(locale),
+		Heading:    invalidLinkHeading.Get(locale),
 		Paragraphs: []string{passwordPageText.invalidBody.Get(locale)},
 		Links:      []webpage.Link{newOpenAppLink(locale)},
 	}

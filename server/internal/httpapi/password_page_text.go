@@ -6,7 +6,7 @@ var passwordPageText = struct {
 	formHeading, passwordLabel, passwordHint, confirmationLabel, submitLabel i18n.Text
 	tooShortError, tooLongError, mismatchError                               i18n.Text
 	savedHeading, savedBody, savedNote, openAppLabel                         i18n.Text
-	invalidHeading, invalidBody, failureHeading, failureBody, retryLabel     i18n.Text
+	invalidBody, failureHeading, failureBody, retryLabel                     i18n.Text
 }{
 	formHeading:       i18n.Text{UK: "Придумайте пароль", RU: "Придумайте пароль", EN: "Choose a password"},
 	passwordLabel:     i18n.Text{UK: "Новий пароль", RU: "Новый пароль", EN: "New password"},
@@ -40,9 +40,6 @@ var passwordPageText = struct {
 		EN: "You will need to sign in again on your other devices.",
 	},
 	openAppLabel: i18n.Text{UK: "Відкрити Klasno", RU: "Открыть Klasno", EN: "Open Klasno"},
-	invalidHeading: i18n.Text{
-		UK: "Це посилання більше не діє", RU: "Эта ссылка больше не действует", EN: "This link is no longer valid",
-	},
 	invalidBody: i18n.Text{
 		UK: "Його вже використано або минув його термін. Щоб отримати нове, відкрийте застосунок і натисніть «Забули пароль?».",
 		RU: "Она уже использована или её срок истёк. Чтобы получить новую, откройте приложение и нажмите «Забыли пароль?».",
