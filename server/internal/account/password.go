@@ -105,7 +105,7 @@ func (p *Passwords) SetPassword(ctx context.Context, token, password string) err
 func (p *Passwords) getLinkOwner(db *gorm.DB, token string) (user.User, error) {
 	var account user.User
 	err := db.Joins("JOIN password_links ON user_id = users.id").
-		Take(&account, "token_hash = ? AND expires_at > ? AND deactivated_at IS NULL", hashToken(token), p.clock.Now()).Error
+		Take(&account, "token_hash = ? AND expires_at > ? AND deactivated_at IS NULL", auth.HashToken(token), p.clock.Now()).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return user.User{}, ErrInvalidLink
 	}

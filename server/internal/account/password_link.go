@@ -4,7 +4,6 @@ package account
 import (
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
 	"fmt"
 	"time"
 
@@ -12,6 +11,7 @@ import (
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
+	"klasno/server/internal/auth"
 	"klasno/server/internal/mail"
 	"klasno/server/internal/user"
 )
@@ -84,15 +84,10 @@ func (l *PasswordLinks) sendLinks(
 
 func (l *PasswordLinks) newLink(userID uuid.UUID, lifetime time.Duration) (passwordLink, string) {
 	token := rand.Text()
-	row := passwordLink{TokenHash: hashToken(token), UserID: userID, ExpiresAt: l.clock.Now().Add(lifetime)}
+	row := passwordLink{TokenHash: auth.HashToken(token), UserID: userID, ExpiresAt: l.clock.Now().Add(lifetime)}
 	return row, l.publicURL + PasswordPagePath + "?token=" + token
 }
 
 func deleteLinks(tx *gorm.DB, userID uuid.UUID) error {
 	return tx.Delete(&passwordLink{}, "user_id = ?", userID).Error
-}
-
-func hashToken(token string) []byte {
-	hash := sha256.Sum256([]byte(token))
-	return hash[:]
 }

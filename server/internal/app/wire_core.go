@@ -27,7 +27,6 @@ type coreServices struct {
 	Sessions   *auth.Service
 	Events     *realtime.Server
 	Media      *media.Client
-	Messages   *chat.Store
 	Rooms      *room.Registry
 	Lobby      *room.Lobby
 	Lessons    *lesson.Service
@@ -41,14 +40,13 @@ func (a *App) wireCore() {
 	a.Sessions = auth.NewService(a.DB, a.Clock, a.Users, a.Config.TokenSecret, a.Config.AccessTokenTTL)
 	a.Events = realtime.NewServer(a.Clock, a.Sessions)
 	a.Media = media.NewClient(a.Config.Media)
-	a.Messages = chat.NewStore(a.DB, a.Clock)
 	a.Rooms = room.NewRegistry(a.DB, a.Clock, a.Events)
 	a.Lobby = room.NewLobby()
 	a.Lessons = lesson.NewService(a.DB, a.Clock, a.Events, a.Rooms, a.Lobby)
 
 	mediaSync := mediasync.NewService(a.Rooms, a.Media)
 	hands := hand.NewService(a.DB, a.Clock, a.Rooms)
-	roomChat := roomchat.NewService(a.Rooms, a.Messages)
+	roomChat := roomchat.NewService(a.Rooms, chat.NewStore(a.DB, a.Clock))
 	a.Moderation = moderation.NewService(a.Rooms, mediaSync)
 	a.Lifecycle = roomlifecycle.NewService(roomlifecycle.Dependencies{
 		Clock: a.Clock, Events: a.Events, Rooms: a.Rooms, Lobby: a.Lobby, Hooks: &a.hooks,

@@ -58,7 +58,7 @@ func (h schoolHarness) startSession(email string) *actor {
 // listDeliveredMail waits until the outbox is empty, so an empty result proves that nothing was sent.
 func (h schoolHarness) listDeliveredMail() []mailtest.Message {
 	h.waitUntil("the outbox to empty", func() bool { return h.countTableRows("outgoing_mail") == 0 })
-	return h.mailbox.Messages()
+	return h.mailbox.ListMessages()
 }
 
 func (h schoolHarness) countTableRows(table string) (count int64) {

@@ -54,7 +54,7 @@ func (s *Service) Refresh(ctx context.Context, refreshToken string) (api.Session
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).
 			Take(&row, "id = ? AND expires_at > ?", claims.SessionID, s.clock.Now()).Error
-		switch hash := hashToken(refreshToken); {
+		switch hash := HashToken(refreshToken); {
 		case err != nil:
 			return err
 		case bytes.Equal(hash, row.PreviousTokenHash):
@@ -109,7 +109,7 @@ func (s *Service) DeleteExpiredSessions(ctx context.Context) error {
 func (s *Service) rotateToken(row *session) error {
 	row.Generation++
 	token, err := s.signRefreshToken(row.ID, row.Generation)
-	row.PreviousTokenHash, row.TokenHash = row.TokenHash, hashToken(token)
+	row.PreviousTokenHash, row.TokenHash = row.TokenHash, HashToken(token)
 	row.ExpiresAt = s.clock.Now().Add(sessionIdleTTL)
 	return err
 }

@@ -49,7 +49,8 @@ func (s *Service) parseToken(token, audience string) (tokenClaims, error) {
 	return claims, err
 }
 
-func hashToken(token string) []byte {
+// HashToken returns the form in which a refresh token or a link's token is stored.
+func HashToken(token string) []byte {
 	hash := sha256.Sum256([]byte(token))
 	return hash[:]
 }

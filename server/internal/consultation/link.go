@@ -5,6 +5,8 @@ import (
 	"crypto/sha256"
 	"encoding/base64"
 	"fmt"
+
+	"klasno/server/internal/auth"
 )
 
 // LinkPath precedes the token in a link. The app has a route with the same path.
@@ -25,16 +27,11 @@ func (l Links) BuildURL(row Consultation) string {
 // Rotate gives row a new link, which revokes the previous one once row is stored.
 func (l Links) Rotate(row *Consultation) {
 	row.LinkVersion++
-	row.LinkTokenHash = hashToken(l.deriveToken(*row))
+	row.LinkTokenHash = auth.HashToken(l.deriveToken(*row))
 }
 
 func (l Links) deriveToken(row Consultation) string {
 	mac := hmac.New(sha256.New, []byte(l.Secret))
 	mac.Write(fmt.Appendf(nil, "consultation-link:%s:%d", row.ID, row.LinkVersion))
 	return base64.RawURLEncoding.EncodeToString(mac.Sum(nil))
-}
-
-func hashToken(token string) []byte {
-	digest := sha256.Sum256([]byte(token))
-	return digest[:]
 }

@@ -13,8 +13,6 @@ import (
 	"klasno/server/internal/room"
 )
 
-const maxListRange = 62 * 24 * time.Hour
-
 type detailsRow struct {
 	Consultation
 	HostName     string
@@ -26,8 +24,8 @@ func (s *Service) List(ctx context.Context, principal auth.Principal, from, to t
 	if err := principal.RequireStaff(); err != nil {
 		return nil, err
 	}
-	if length := to.Sub(from); length <= 0 || length > maxListRange {
-		return nil, apperror.Invalid(api.ErrorCodeInvalidRequest, "to must follow from by at most %s", maxListRange)
+	if err := room.RequireListRange(from, to); err != nil {
+		return nil, err
 	}
 	rows, err := s.listDetails(ctx, "host_id = ? AND starts_at >= ? AND starts_at < ?", principal.ID, from, to)
 	consultations := make([]api.Consultation, len(rows))

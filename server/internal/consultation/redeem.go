@@ -77,7 +77,7 @@ func (s *Service) storeGuestName(ctx context.Context, row Consultation, name str
 
 // findByToken gives one error for an unknown, revoked or expired token.
 func (s *Service) findByToken(ctx context.Context, token string) (detailsRow, error) {
-	rows, err := s.listDetails(ctx, "link_token_hash = ?", hashToken(token))
+	rows, err := s.listDetails(ctx, "link_token_hash = ?", auth.HashToken(token))
 	if err != nil {
 		return detailsRow{}, err
 	}

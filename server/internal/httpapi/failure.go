@@ -26,3 +26,12 @@ func writeInvalidRequest(c *gin.Context, err error) {
 	}
 	writeError(c, err)
 }
+
+// reportError adapts a raw handler that returns its error.
+func reportError(handler func(*gin.Context) error) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		if err := handler(c); err != nil {
+			writeError(c, err)
+		}
+	}
+}

@@ -32,14 +32,6 @@ func (h HomeworkHandlers) registerRawRoutes(router gin.IRouter) {
 	router.GET("/files/:id", reportError(h.downloadFile))
 }
 
-func reportError(handler func(*gin.Context) error) gin.HandlerFunc {
-	return func(c *gin.Context) {
-		if err := handler(c); err != nil {
-			writeError(c, err)
-		}
-	}
-}
-
 func (h HomeworkHandlers) uploadFile(c *gin.Context) error {
 	ctx := c.Request.Context()
 	ownerID := auth.GetPrincipal(ctx).ID

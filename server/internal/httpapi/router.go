@@ -4,7 +4,6 @@ import (
 	"fmt"
 	"io"
 	"net/http"
-	"runtime/debug"
 
 	"github.com/gin-contrib/cors"
 	"github.com/gin-contrib/gzip"
@@ -82,13 +81,4 @@ func registerOperations(router gin.IRouter, handlers Handlers) {
 // Gin reuses the original for a later request.
 func copyContext(next StrictHandlerFunc, _ string) StrictHandlerFunc {
 	return func(c *gin.Context, request any) (any, error) { return next(c.Copy(), request) }
-}
-
-func recoverPanic(c *gin.Context, recovered any) {
-	writeError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
-}
-
-func setSecurityHeaders(c *gin.Context) {
-	c.Header("X-Content-Type-Options", "nosniff")
-	c.Header("Cache-Control", "no-store")
 }

@@ -13,8 +13,6 @@ import (
 	"klasno/server/internal/room"
 )
 
-const maxListRange = 62 * 24 * time.Hour
-
 const selectDetails = `
 	SELECT lessons.*, teachers.display_name AS teacher_name, classes.name AS class_name,
 		(SELECT count(*) FROM enrollments WHERE lesson_id = lessons.id) AS student_count
@@ -33,8 +31,8 @@ type detailsRow struct {
 
 // ListLessons returns the lessons of principal that start in [from, to).
 func (s *Service) ListLessons(ctx context.Context, principal auth.Principal, from, to time.Time) ([]api.Lesson, error) {
-	if length := to.Sub(from); length <= 0 || length > maxListRange {
-		return nil, apperror.Invalid(api.ErrorCodeInvalidRequest, "to must follow from by at most %s", maxListRange)
+	if err := room.RequireListRange(from, to); err != nil {
+		return nil, err
 	}
 	condition := "teacher_id = @userID"
 	if principal.Role == api.RoleStudent {

@@ -99,7 +99,7 @@ func TestMessageSurvivesAnOutageAndARestart(t *testing.T) {
 	f.sink.IsDown.Store(false)
 	require.NoError(t, f.deliver())
 
-	assert.Len(t, f.sink.Messages(), 1)
+	assert.Len(t, f.sink.ListMessages(), 1)
 }
 
 func TestMessageIsDroppedInsteadOfSentLate(t *testing.T) {
@@ -109,7 +109,7 @@ func TestMessageIsDroppedInsteadOfSentLate(t *testing.T) {
 	f.clock.Advance(2 * time.Minute)
 	require.NoError(t, f.deliver())
 
-	assert.Empty(t, f.sink.Messages())
+	assert.Empty(t, f.sink.ListMessages())
 	assert.Zero(t, f.countQueued())
 }
 
@@ -146,7 +146,7 @@ func TestBulkMessagesWaitForOthers(t *testing.T) {
 
 	require.NoError(t, f.deliver())
 
-	assert.Equal(t, recipientAddress, f.sink.Messages()[0].To)
+	assert.Equal(t, recipientAddress, f.sink.ListMessages()[0].To)
 }
 
 func TestMarkupInANameStaysText(t *testing.T) {

@@ -133,6 +133,17 @@ func (g *Registry) ListLoadedIDs() []uuid.UUID {
 	return slices.Collect(maps.Keys(g.rooms))
 }
 
+// FindRoomID returns the loaded room that a space belongs to.
+func (g *Registry) FindRoomID(ctx context.Context, spaceID uuid.UUID) (roomID uuid.UUID, exists bool, err error) {
+	loadedIDs := g.ListLoadedIDs()
+	if slices.Contains(loadedIDs, spaceID) {
+		return spaceID, true, nil
+	}
+	var group breakoutGroup
+	err = g.db.WithContext(ctx).Limit(1).Find(&group, "id = ?", spaceID).Error
+	return group.RoomID, slices.Contains(loadedIDs, group.RoomID), err
+}
+
 // ListStoredIDs returns the rooms that the database holds as open.
 func (g *Registry) ListStoredIDs(ctx context.Context) ([]uuid.UUID, error) {
 	var ids []uuid.UUID

@@ -100,14 +100,3 @@ func (r *Room) findSmallestGroupID() uuid.UUID {
 		return studentCounts[left.ID] - studentCounts[right.ID]
 	}).ID
 }
-
-// FindRoomID returns the loaded room that a space belongs to.
-func (g *Registry) FindRoomID(ctx context.Context, spaceID uuid.UUID) (roomID uuid.UUID, exists bool, err error) {
-	loadedIDs := g.ListLoadedIDs()
-	if slices.Contains(loadedIDs, spaceID) {
-		return spaceID, true, nil
-	}
-	var group breakoutGroup
-	err = g.db.WithContext(ctx).Limit(1).Find(&group, "id = ?", spaceID).Error
-	return group.RoomID, slices.Contains(loadedIDs, group.RoomID), err
-}

@@ -77,8 +77,8 @@ func (s *Sink) URL() string {
 	return "smtp://" + s.address
 }
 
-// Messages returns, in order of arrival, the messages that WaitForMessage has not consumed.
-func (s *Sink) Messages() []Message {
+// ListMessages returns, in order of arrival, the messages that WaitForMessage has not consumed.
+func (s *Sink) ListMessages() []Message {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	return slices.Clone(s.messages)
