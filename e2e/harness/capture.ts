@@ -7,13 +7,20 @@ import type { Schema } from './schema';
 
 type Locale = Schema<'Locale'>;
 
-const LOCALES = (process.env.SHOT_LOCALES ?? 'uk,ru,en').split(',') as Locale[];
+export const LOCALES = (process.env.SHOT_LOCALES ?? 'uk,ru,en').split(',') as Locale[];
 const VIEWPORTS = (process.env.SHOT_SIZES ?? '360x640,390x844').split(',').map((size) => {
   const [width, height] = size.split('x').map(Number);
   return { width, height };
 });
 const MAX_SETTLE_ATTEMPTS = 4;
 const SETTLE_INTERVAL_MS = 200;
+/** These rules concern the preview's HTML page and a desktop keyboard, which a phone app lacks. */
+const PREVIEW_ONLY_RULES = [
+  'document-title',
+  'html-has-lang',
+  'meta-viewport',
+  'scrollable-region-focusable',
+];
 
 export interface CaptureOptions {
   /** Replaces the default sizes, for example for a landscape screen. */
@@ -53,16 +60,14 @@ async function waitForStableLayout(page: Page): Promise<void> {
   }
 }
 
-async function checkAccessibility(page: Page, name: string): Promise<void> {
+async function checkAccessibility(
+  page: Page,
+  name: string,
+  disabledRules: string[] = PREVIEW_ONLY_RULES,
+): Promise<void> {
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-    // These rules concern the preview's HTML page and a desktop keyboard, which a phone app lacks.
-    .disableRules([
-      'document-title',
-      'html-has-lang',
-      'meta-viewport',
-      'scrollable-region-focusable',
-    ])
+    .disableRules(disabledRules)
     .setLegacyMode()
     .analyze();
   const actual = violations.flatMap(({ id, nodes }) =>
@@ -71,16 +76,28 @@ async function checkAccessibility(page: Page, name: string): Promise<void> {
   expect.soft(actual, `accessibility violations in ${name}`).toEqual([]);
 }
 
+function getScreenshotPath(name: string, locale: Locale, { width, height }: ViewportSize): string {
+  const area = path.basename(test.info().file).split('.')[0];
+  return path.join(rootDirectory, 'screenshots', area, `${name}.${locale}.${width}x${height}.png`);
+}
+
 async function writeScreenshot(
   page: Page,
   name: string,
   locale: Locale,
-  { width, height }: ViewportSize,
+  viewport: ViewportSize,
 ): Promise<void> {
-  const area = path.basename(test.info().file).split('.')[0];
-  const fileName = `${name}.${locale}.${width}x${height}.png`;
   await waitForStableLayout(page);
-  await page.screenshot({ path: path.join(rootDirectory, 'screenshots', area, fileName) });
+  await page.screenshot({ path: getScreenshotPath(name, locale, viewport) });
+}
+
+/** Writes the whole of an email or a web page, which the server rendered in `locale`, at each size. */
+export async function captureDocument(page: Page, name: string, locale: Locale): Promise<void> {
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await page.screenshot({ path: getScreenshotPath(name, locale, viewport), fullPage: true });
+  }
+  await checkAccessibility(page, name, []);
 }
 
 /** Writes a screenshot for each language and size, then restores `currentLocale` and the size. */

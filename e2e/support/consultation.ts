@@ -11,13 +11,14 @@ export function createConsultation(
   school: School,
   host: TestUser,
   startsInMinutes: number,
+  locale: Schema<'Locale'> = 'en',
 ): Promise<Schema<'Consultation'>> {
   return school.request(host, 'POST', '/consultations', {
     id: randomUUID(),
     guestEmail: createGuestEmail(),
     startsAt: new Date(Date.now() + startsInMinutes * 60_000).toISOString(),
     durationMinutes: 30,
-    locale: 'en',
+    locale,
   });
 }
 
