@@ -1,6 +1,7 @@
 package apptest
 
 import (
+	"slices"
 	"testing"
 	"time"
 
@@ -14,6 +15,10 @@ import (
 	"klasno/server/internal/recording"
 	"klasno/server/internal/user"
 )
+
+func (a *actor) leaveClass(classID uuid.UUID) {
+	require.NoError(a.h.t, user.ChangeClassMembers(a.h.DB, nil, []user.ClassMember{{ClassID: classID, UserID: a.ID}}))
+}
 
 func TestRecordingOfAnotherClassIsNeitherListedNorReadable(t *testing.T) {
 	h := startHarness(t)
@@ -38,9 +43,54 @@ func TestRecordingStaysListedForEnrolledStudentWhoLeftClass(t *testing.T) {
 	f := h.createLesson(1)
 	stored := h.createReadyRecording(f)
 
-	require.NoError(t, h.DB.Delete(&user.ClassMember{}, "class_id = ?", f.ClassID).Error)
+	f.students[0].leaveClass(f.ClassID)
 
 	assert.Equal(t, []uuid.UUID{stored.ID}, f.students[0].listRecordingIDs(""))
+	f.students[0].getRecording(stored).requireOK()
+}
+
+func TestRecordingOfLaterLessonIsHiddenFromStudentWhoLeftClass(t *testing.T) {
+	h := startHarness(t)
+	f := h.createLesson(1)
+	f.students[0].leaveClass(f.ClassID)
+
+	stored := h.createReadyRecording(h.createLesson(1, func(l *lesson.Lesson) { l.ClassID = f.ClassID }))
+
+	assert.Empty(t, f.students[0].listRecordingIDs(""))
+	f.students[0].getRecording(stored).requireCode(api.ErrorCodeNotFound)
+}
+
+func TestRecordingIsListedOnceForStudentWhoLeftClassTwice(t *testing.T) {
+	h := startHarness(t)
+	f := h.createLesson(1)
+	stored, student := h.createReadyRecording(f), f.students[0]
+
+	student.leaveClass(f.ClassID)
+	require.NoError(t, user.ChangeClassMembers(h.DB, []user.ClassMember{{ClassID: f.ClassID, UserID: student.ID}}, nil))
+	student.leaveClass(f.ClassID)
+
+	assert.Equal(t, []uuid.UUID{stored.ID}, student.listRecordingIDs(""))
+}
+
+func TestRecordingPagesOfMentorMergeCurrentAndFormerClasses(t *testing.T) {
+	h := startHarness(t)
+	mentor := h.createUser(api.RoleMentor, "Mentor")
+	current, former := h.createLesson(1), h.createLesson(1)
+	menteeIDs := []uuid.UUID{current.students[0].ID, former.students[0].ID}
+	require.NoError(t, h.DB.Model(&user.User{}).Where("id IN ?", menteeIDs).Update("mentor_id", mentor.ID).Error)
+	former.students[0].leaveClass(former.ClassID)
+	var expected []uuid.UUID
+	// The current class alone has more than a page.
+	for index, f := range slices.Repeat([]*lessonFixture{current, current, former}, 12) {
+		expected = append(expected, h.createReadyRecording(f, func(r *recording.Recording) {
+			r.CreatedAt = r.CreatedAt.Add(-time.Duration(index) * time.Hour)
+		}).ID)
+	}
+
+	firstPage := decode[api.RecordingList](mentor.get("/recordings"))
+
+	assert.Equal(t, expected[:20], mentor.listRecordingIDs(""))
+	assert.Equal(t, expected[20:], mentor.listRecordingIDs("?cursor="+*firstPage.NextCursor))
 }
 
 func TestRecordingPagesHoldEveryRecordingOnceNewestFirst(t *testing.T) {

@@ -24,19 +24,43 @@ const selectDetails = `
 	FROM recordings
 	JOIN lessons ON lessons.id = lesson_id
 	JOIN users AS teachers ON teachers.id = teacher_id
-	JOIN classes ON classes.id = class_id
+	JOIN classes ON classes.id = lessons.class_id
 	LEFT JOIN recording_progress ON recording_id = recordings.id AND user_id = @userID
 	WHERE `
 
-// isViewable and selectViewerIDs state one rule in its two directions: a recording is for the
+const newestFirst = " ORDER BY recordings.created_at DESC, recordings.id DESC"
+
+// selectViewableIDs and selectViewerIDs state one rule in its two directions: a recording is for the
 // lesson's teacher, its enrolled students, the class's current students, and their mentors.
+//
+// selectViewableIDs returns the newest @rowLimit viewable recordings that match the filter %[1]s. It
+// reads each class from its newest recording and stops at the limit. Enrollments matter only in a
+// class that the students have left, and only for recordings new enough to enter the result.
 // With IN instead of ANY(ARRAY()), PostgreSQL overestimates the sets and scans whole tables.
-const isViewable = `recordings.lesson_id = ANY(ARRAY(
-	WITH students AS (SELECT id FROM users WHERE id = @userID OR mentor_id = @userID)
-	SELECT id FROM lessons WHERE teacher_id = @userID
-	UNION SELECT lesson_id FROM enrollments WHERE user_id = ANY(ARRAY(SELECT id FROM students))
-	UNION SELECT id FROM lessons WHERE class_id = ANY(ARRAY(
-		SELECT DISTINCT class_id FROM class_members WHERE user_id = ANY(ARRAY(SELECT id FROM students))))))`
+const selectViewableIDs = `
+	WITH students AS (SELECT id FROM users WHERE id = @userID OR mentor_id = @userID),
+	current_classes AS (
+		SELECT DISTINCT class_id FROM class_members WHERE user_id = ANY(ARRAY(SELECT id FROM students))),
+	former_classes AS (
+		SELECT class_id, array_agg(user_id) AS student_ids FROM former_class_members
+		WHERE user_id = ANY(ARRAY(SELECT id FROM students)) AND class_id NOT IN (SELECT class_id FROM current_classes)
+		GROUP BY class_id),
+	by_teacher AS (
+		SELECT id, created_at FROM recordings
+		WHERE lesson_id = ANY(ARRAY(SELECT id FROM lessons WHERE teacher_id = @userID)) AND %[1]s),
+	by_membership AS (
+		SELECT recordings.* FROM current_classes, LATERAL (
+			SELECT id, created_at FROM recordings WHERE class_id = current_classes.class_id AND %[1]s
+			` + newestFirst + ` LIMIT @rowLimit) AS recordings),
+	by_enrollment AS (
+		SELECT recordings.* FROM former_classes, LATERAL (
+			SELECT id, created_at FROM recordings WHERE class_id = former_classes.class_id AND %[1]s
+				AND created_at >= coalesce(
+					(SELECT created_at FROM by_membership ORDER BY created_at DESC OFFSET @rowLimit - 1 LIMIT 1), '-infinity')
+				AND student_ids && ARRAY(SELECT user_id FROM enrollments WHERE lesson_id = recordings.lesson_id)
+			` + newestFirst + ` LIMIT @rowLimit) AS recordings)
+	SELECT id FROM (TABLE by_teacher UNION TABLE by_membership UNION TABLE by_enrollment) AS recordings
+	` + newestFirst + ` LIMIT @rowLimit`
 
 const selectViewerIDs = `
 	WITH students AS (SELECT id, mentor_id FROM users WHERE id IN (
@@ -47,10 +71,20 @@ const selectViewerIDs = `
 	UNION SELECT mentor_id FROM students WHERE mentor_id IS NOT NULL`
 
 const isShareable = `recordings.status = 'ready'
-	AND recordings.lesson_id = ANY(ARRAY(
-		SELECT id FROM lessons WHERE class_id = (SELECT class_id FROM lessons WHERE id = @sharingLessonID)))`
+	AND recordings.class_id = (SELECT class_id FROM lessons WHERE id = @sharingLessonID)`
 
-const isSharingTeacher = "EXISTS (SELECT FROM lessons WHERE id = @sharingLessonID AND teacher_id = @userID)"
+// selectShareableIDs is like selectViewableIDs, for the teacher of lesson @sharingLessonID.
+const selectShareableIDs = `
+	SELECT id FROM recordings
+	WHERE ` + isShareable + ` AND %[1]s
+		AND EXISTS (SELECT FROM lessons WHERE id = @sharingLessonID AND teacher_id = @userID)
+	` + newestFirst + ` LIMIT @rowLimit`
+
+// buildIDCondition matches the recordings that selectIDs returns for filter, so that only those
+// rows are joined with their details.
+func buildIDCondition(selectIDs, filter string) string {
+	return "recordings.id = ANY(ARRAY(" + fmt.Sprintf(selectIDs, filter) + "))"
+}
 
 type detailsRow struct {
 	Recording
@@ -63,26 +97,25 @@ type detailsRow struct {
 
 // ListRecordings returns one page of the recordings that principal may view, newest first.
 func (l *Library) ListRecordings(ctx context.Context, principal auth.Principal, params api.ListRecordingsParams) (api.RecordingList, error) {
-	arguments := map[string]any{"userID": principal.ID, "lessonID": params.LessonID, "sharingLessonID": params.ShareableInLessonID}
-	condition := isViewable
+	arguments := map[string]any{
+		"userID": principal.ID, "lessonID": params.LessonID, "sharingLessonID": params.ShareableInLessonID, "rowLimit": pageSize + 1,
+	}
+	selectIDs, filter := selectViewableIDs, "true"
 	if params.ShareableInLessonID != nil {
-		condition = isShareable + " AND " + isSharingTeacher
+		selectIDs = selectShareableIDs
 	}
 	if params.LessonID != nil {
-		condition += " AND recordings.lesson_id = @lessonID"
+		filter += " AND recordings.lesson_id = @lessonID"
 	}
 	if params.Cursor != nil {
 		createdAt, id, err := parseCursor(*params.Cursor)
 		if err != nil {
 			return api.RecordingList{}, err
 		}
-		condition += " AND (recordings.created_at, recordings.id) < (@cursorTime, @cursorID)"
+		filter += " AND (recordings.created_at, recordings.id) < (@cursorTime, @cursorID)"
 		arguments["cursorTime"], arguments["cursorID"] = createdAt, id
 	}
-	// The page is chosen first, so that only its rows are joined with their details.
-	const order = " ORDER BY recordings.created_at DESC, recordings.id DESC"
-	pageIDs := fmt.Sprintf("SELECT id FROM recordings WHERE %s%s LIMIT %d", condition, order, pageSize+1)
-	rows, err := l.listDetails(ctx, "recordings.id = ANY(ARRAY("+pageIDs+"))"+order, arguments)
+	rows, err := l.listDetails(ctx, buildIDCondition(selectIDs, filter)+newestFirst, arguments)
 	if err != nil {
 		return api.RecordingList{}, err
 	}
@@ -151,7 +184,8 @@ func (l *Library) publishChange(ctx context.Context, events event.Publisher, les
 
 // getViewable returns not_found to anyone who may not view the recording, whether or not it exists.
 func (l *Library) getViewable(ctx context.Context, principal auth.Principal, id uuid.UUID) (detailsRow, error) {
-	return l.getDetails(ctx, id, isViewable, map[string]any{"userID": principal.ID})
+	isViewable := buildIDCondition(selectViewableIDs, "recordings.id = @id")
+	return l.getDetails(ctx, id, isViewable, map[string]any{"userID": principal.ID, "rowLimit": 1})
 }
 
 func (l *Library) getDetails(ctx context.Context, id uuid.UUID, condition string, arguments map[string]any) (detailsRow, error) {

@@ -68,12 +68,16 @@ func CreateClasses(tx *gorm.DB, classes []Class) error {
 	return tx.CreateInBatches(classes, rosterBatchSize).Error
 }
 
-// ChangeClassMembers inserts added and deletes removed.
+// ChangeClassMembers inserts added, and moves removed to former_class_members.
 func ChangeClassMembers(tx *gorm.DB, added, removed []ClassMember) error {
 	classIDs, userIDs := splitClassMembers(removed)
 	err := tx.Exec(`
-		DELETE FROM class_members
-		WHERE (class_id, user_id) IN (SELECT * FROM unnest(CAST(? AS uuid[]), CAST(? AS uuid[])))`,
+		WITH deleted AS (
+			DELETE FROM class_members
+			WHERE (class_id, user_id) IN (SELECT * FROM unnest(CAST(? AS uuid[]), CAST(? AS uuid[])))
+			RETURNING user_id, class_id)
+		INSERT INTO former_class_members (user_id, class_id) SELECT user_id, class_id FROM deleted
+		ON CONFLICT DO NOTHING`,
 		classIDs, userIDs).Error
 	if err != nil {
 		return err
