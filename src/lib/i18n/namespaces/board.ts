@@ -83,7 +83,7 @@ export const board = defineNamespace({
       placeholder: 'Наприклад, a² + b² = c²',
       submit: 'Додати на дошку',
       required: 'Спершу введіть текст',
-      tooLong: 'Не більше 200 символів',
+      tooLong: 'Не більше ніж 200 символів',
     },
     errors: {
       board_full: 'Дошка заповнена. Зітріть щось, щоб малювати далі.',
