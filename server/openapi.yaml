@@ -2420,6 +2420,12 @@ components:
           type: integer
           minimum: 0
           maximum: 2147483647
+        maxBytes:
+          description: The approximate size limit of the page's strokes as JSON. The
+            default is the minimum.
+          type: integer
+          minimum: 32768
+          maximum: 262144
     BoardStrokeEvent:
       type: object
       required:

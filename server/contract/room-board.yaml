@@ -122,6 +122,11 @@ components:
         roomId: { $ref: '#/components/schemas/UUID' }
         spaceId: { $ref: '#/components/schemas/UUID' }
         afterRevision: { type: integer, minimum: 0, maximum: 2147483647 }
+        maxBytes:
+          description: The approximate size limit of the page's strokes as JSON. The default is the minimum.
+          type: integer
+          minimum: 32768
+          maximum: 262144
     BoardStrokeEvent:
       type: object
       required: [spaceId, stroke]

@@ -51,6 +51,38 @@ func TestBoardSnapshotStaysSmallWith5000Strokes(t *testing.T) {
 	assert.Equal(t, expected, late.loadBoard())
 }
 
+func TestBoardPageFillsTheRequestedSize(t *testing.T) {
+	const maxBytes = 128 << 10
+	f := startHarness(t).startLesson(0)
+	ids := f.fillBoard(1000, 30)
+
+	page := decode[api.BoardChanges](f.host.emit("board:sync", api.BoardSyncCommand{RoomID: f.ID, SpaceID: f.ID, MaxBytes: new(maxBytes)}))
+
+	encoded, err := json.Marshal(page)
+	require.NoError(t, err)
+	assert.InEpsilon(t, maxBytes, len(encoded), 0.1)
+	assert.Equal(t, ids[:page.Revision], listStrokeIDs(page.Strokes))
+}
+
+func TestBoardSyncRefusesAPageSizeOutOfRange(t *testing.T) {
+	f := startHarness(t).startLesson(0)
+
+	for _, maxBytes := range []int{32<<10 - 1, 256<<10 + 1} {
+		f.host.emit("board:sync", api.BoardSyncCommand{RoomID: f.ID, SpaceID: f.ID, MaxBytes: &maxBytes}).requireCode(api.ErrorCodeInvalidRequest)
+	}
+}
+
+func TestBoardPageAfterAClearHasAnEmptyStrokeList(t *testing.T) {
+	f := startHarness(t).startLesson(0)
+	f.host.drawStroke()
+	f.host.clearBoard().requireOK()
+
+	actual := decode[api.BoardChanges](f.host.emit("board:sync", api.BoardSyncCommand{RoomID: f.ID, SpaceID: f.ID}))
+
+	expected := api.BoardChanges{Revision: 2, LatestRevision: 2, ClearedRevision: 2, Strokes: []api.BoardStroke{}, ErasedRevisions: []int{}}
+	assert.Equal(t, expected, actual)
+}
+
 func TestBoardConvergesWhenItChangesBetweenPages(t *testing.T) {
 	f := startHarness(t).startLesson(1)
 	expected := f.fillBoard(400, 500)

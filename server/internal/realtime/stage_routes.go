@@ -8,8 +8,8 @@ import (
 
 var (
 	drawingRateLimit = RateLimit{Burst: 40, PerSecond: 20}
-	// boardSyncRateLimit lets a late joiner load every page of the largest board without a pause.
-	boardSyncRateLimit = RateLimit{Burst: 400, PerSecond: 20}
+	// boardSyncRateLimit lets a fast connection load the largest board without a pause.
+	boardSyncRateLimit = RateLimit{Burst: 100, PerSecond: 5}
 )
 
 // NewStageRoutes routes the board, polls and the shared video.

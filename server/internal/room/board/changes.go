@@ -10,12 +10,12 @@ import (
 	"klasno/server/internal/api"
 )
 
-// A page takes about 1 second at 256 kbit/s, so it never delays the socket's heartbeat or the
-// events queued behind it for long.
 const (
-	maxPageBytes        = 32 << 10
+	// defaultPageBytes takes about 1 second at 256 kbit/s, so it never delays the socket's heartbeat or
+	// the events queued behind it for long. A client on a faster connection asks for more.
+	defaultPageBytes = 32 << 10
+	// strokeOverheadBytes is the size of a stroke's JSON without its path and text.
 	strokeOverheadBytes = 160
-	maxPageStrokeCount  = maxPageBytes / strokeOverheadBytes
 )
 
 // loadBoard returns an empty board at revision 0 for a space that has no row.
@@ -29,7 +29,7 @@ func selectVisible(db *gorm.DB, spaceID uuid.UUID) *gorm.DB {
 }
 
 // listChanges returns the next page for a client whose copy of board is at afterRevision.
-func listChanges(db *gorm.DB, board Board, afterRevision int) (api.BoardChanges, error) {
+func listChanges(db *gorm.DB, board Board, afterRevision, maxBytes int) (api.BoardChanges, error) {
 	changes := api.BoardChanges{
 		Revision:        board.Revision,
 		LatestRevision:  board.Revision,
@@ -40,23 +40,14 @@ func listChanges(db *gorm.DB, board Board, afterRevision int) (api.BoardChanges,
 	if afterRevision >= board.Revision {
 		return changes, nil
 	}
-	var strokes []Stroke
-	err := selectVisible(db, board.SpaceID).Where("revision > ?", afterRevision).
-		Omit("space_id", "author_user_id", "created_at", "deleted_at", "deleted_revision").
-		Order("revision").Limit(maxPageStrokeCount + 1).Find(&strokes).Error
-	if err != nil {
+	var err error
+	if changes.Revision, err = findPageRevision(db, board, afterRevision, maxBytes); err != nil {
 		return changes, err
 	}
-	pageBytes := 0
-	for _, stroke := range strokes {
-		if pageBytes += estimateBytes(stroke); pageBytes > maxPageBytes {
-			changes.Revision = stroke.Revision - 1
-			break
-		}
-		changes.Strokes = append(changes.Strokes, stroke.toAPI())
-	}
-	if afterRevision <= board.ClearedRevision {
-		return changes, nil
+	err = selectVisible(db, board.SpaceID).Where("revision > ? AND revision <= ?", afterRevision, changes.Revision).
+		Order("revision").Find(&changes.Strokes).Error
+	if err != nil || afterRevision <= board.ClearedRevision {
+		return changes, err
 	}
 	err = db.Model(&Stroke{}).
 		Where("space_id = ? AND deleted_revision > ? AND deleted_revision <= ?", board.SpaceID, afterRevision, changes.Revision).
@@ -65,12 +56,13 @@ func listChanges(db *gorm.DB, board Board, afterRevision int) (api.BoardChanges,
 	return changes, err
 }
 
-func estimateBytes(stroke Stroke) int {
-	size := strokeOverheadBytes + len(stroke.Path)
-	if stroke.Text != nil {
-		size += len(*stroke.Text)
-	}
-	return size
+// findPageRevision returns the highest revision up to which the strokes after afterRevision fit in maxBytes.
+func findPageRevision(db *gorm.DB, board Board, afterRevision, maxBytes int) (revision int, err error) {
+	runningTotals := selectVisible(db, board.SpaceID).Where("revision > ?", afterRevision).
+		Select("revision, sum(? + octet_length(path) + coalesce(octet_length(text), 0)) OVER (ORDER BY revision) AS total_bytes", strokeOverheadBytes)
+	err = db.Raw("SELECT coalesce((SELECT revision - 1 FROM (?) AS strokes WHERE total_bytes > ? ORDER BY revision LIMIT 1), ?)",
+		runningTotals, maxBytes, board.Revision).Scan(&revision).Error
+	return revision, err
 }
 
 // HistoryEntry is a stroke with the interval during which it was visible.

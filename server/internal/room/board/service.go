@@ -41,7 +41,7 @@ func (s *Service) AddToSnapshot(ctx context.Context, current *room.Room, viewer 
 		if err != nil {
 			return nil, err
 		}
-		changes, err := listChanges(db, board, 0)
+		changes, err := listChanges(db, board, 0, defaultPageBytes)
 		return &api.BoardState{OpenedAt: board.OpenedAt, Changes: changes}, err
 	})
 	return err
@@ -49,9 +49,13 @@ func (s *Service) AddToSnapshot(ctx context.Context, current *room.Room, viewer 
 
 // ListChanges returns the next page of changes to the caller's board.
 func (s *Service) ListChanges(ctx context.Context, caller room.Caller, command api.BoardSyncCommand) (changes api.BoardChanges, err error) {
+	maxBytes := defaultPageBytes
+	if command.MaxBytes != nil {
+		maxBytes = *command.MaxBytes
+	}
 	db := s.db.WithContext(ctx)
 	err = s.withBoard(db, caller, command.RoomID, command.SpaceID, func(_ *room.Room, _ *room.Participant, board Board) error {
-		changes, err = listChanges(db, board, command.AfterRevision)
+		changes, err = listChanges(db, board, command.AfterRevision, maxBytes)
 		return err
 	})
 	return changes, err

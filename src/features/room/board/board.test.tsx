@@ -99,6 +99,17 @@ it('loads the remaining pages only when the board is on screen', async () => {
   expect(await screen.findByLabelText('Board with 3 drawings')).toBeTruthy();
 });
 
+it('requests a larger page after a fast one', async () => {
+  const clock = jest.spyOn(performance, 'now').mockReturnValue(0);
+  fakeServer.onCommand('board:sync', ({ afterRevision }) =>
+    buildChanges([buildStroke(afterRevision + 1)], 3),
+  );
+  await joinRoom({ board: buildBoard([buildStroke(1)], 3) });
+  await screen.findByLabelText('Board with 3 drawings');
+  clock.mockRestore();
+  expect(getCommands('board:sync')).toMatchObject([{ maxBytes: 32_768 }, { maxBytes: 65_536 }]);
+});
+
 it('does not load the main board again after a return from a group', async () => {
   const strokes = [buildStroke(1), buildStroke(2)];
   await joinRoom({ board: buildBoard(strokes) });

@@ -1,8 +1,9 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { sendRoomCommand, useIsJoined } from '../presence';
 import { applyChanges } from './board-document';
 import { selectDocument, updateDocument, useBoardStore } from './board-store';
+import { createPageLoader } from './page-loader';
 
 const RETRY_DELAY_MS = 2000;
 
@@ -18,23 +19,32 @@ export function useBoardSync(): boolean {
     return revision < latestRevision ? revision : undefined;
   });
 
+  // A reconnect may be on another network, so it starts again from the smallest page.
+  const loadPage = useMemo(
+    () =>
+      isJoined
+        ? createPageLoader((request) => sendRoomCommand('board:sync', { ...request, spaceId }))
+        : undefined,
+    [isJoined, spaceId],
+  );
+
   useEffect(() => {
-    if (!isJoined || afterRevision === undefined) return;
+    if (!loadPage || afterRevision === undefined) return;
     let isActive = true;
-    const loadPage = async (): Promise<void> => {
+    const applyNextPage = async (): Promise<void> => {
       if (!isActive) return;
       try {
-        const changes = await sendRoomCommand('board:sync', { spaceId, afterRevision });
+        const changes = await loadPage(afterRevision);
         updateDocument(spaceId, (document) => applyChanges(document, afterRevision, changes));
       } catch {
-        setTimeout(() => void loadPage(), RETRY_DELAY_MS);
+        setTimeout(() => void applyNextPage(), RETRY_DELAY_MS);
       }
     };
-    void loadPage();
+    void applyNextPage();
     return () => {
       isActive = false;
     };
-  }, [afterRevision, isJoined, spaceId]);
+  }, [afterRevision, loadPage, spaceId]);
 
   return afterRevision !== undefined;
 }
