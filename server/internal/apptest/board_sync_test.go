@@ -40,6 +40,29 @@ func TestBoardSurvivesAServerRestart(t *testing.T) {
 	assert.Equal(t, append(expected, host.drawStroke()), host.loadBoard())
 }
 
+func TestBoardResendPublishesAStrokeWhoseCommitReplyWasLost(t *testing.T) {
+	h := startCommitFaultHarness(t)
+	f := h.startLesson(1)
+	command := f.host.buildStroke()
+
+	h.resendAfterLostCommit("INSERT 0 1", func() reply { return f.host.emit("board:stroke", command) })
+
+	events := drain[api.BoardStrokeEvent](f.clients[0], "board:stroke")
+	require.Len(t, events, 1)
+	assert.Equal(t, command.ID, events[0].Stroke.ID)
+}
+
+func TestBoardResendPublishesAnEraseWhoseCommitReplyWasLost(t *testing.T) {
+	h := startCommitFaultHarness(t)
+	f := h.startLesson(1)
+	strokeID := f.host.drawStroke()
+
+	h.resendAfterLostCommit("UPDATE 1", func() reply { return f.host.eraseStrokes(strokeID) })
+
+	expected := []api.BoardEraseEvent{{SpaceID: f.ID, Revision: 2, ErasedRevisions: []int{1}}}
+	assert.Equal(t, expected, drain[api.BoardEraseEvent](f.clients[0], "board:erase"))
+}
+
 func TestBoardSnapshotStaysSmallWith5000Strokes(t *testing.T) {
 	f := startHarness(t).startLesson(0)
 	expected := f.fillBoard(5000, 30)

@@ -15,6 +15,7 @@ import (
 
 	"klasno/server/internal/api"
 	"klasno/server/internal/apperror"
+	"klasno/server/internal/event"
 	"klasno/server/internal/postgres"
 	"klasno/server/internal/room"
 )
@@ -26,11 +27,13 @@ type Service struct {
 	db    *gorm.DB
 	clock clockwork.Clock
 	rooms *room.Registry
+	// retries is keyed by space ID: the event of any later revision tells clients what they lack.
+	retries *event.RetryTracker
 }
 
 // NewService returns a Service.
 func NewService(db *gorm.DB, clock clockwork.Clock, rooms *room.Registry) *Service {
-	return &Service{db: db, clock: clock, rooms: rooms}
+	return &Service{db: db, clock: clock, rooms: rooms, retries: event.NewRetryTracker()}
 }
 
 // AddToSnapshot adds the board of viewer's space, with the first page of its strokes.
@@ -71,8 +74,11 @@ func (s *Service) AddStroke(ctx context.Context, caller room.Caller, command api
 	return s.withBoard(db, caller, command.RoomID, command.SpaceID, func(current *room.Room, author *room.Participant, board Board) error {
 		var storedCount int64
 		err := db.Model(&Stroke{}).Where("space_id = ? AND id = ?", board.SpaceID, stroke.ID).Count(&storedCount).Error
-		if err != nil || storedCount > 0 {
+		if err != nil {
 			return err
+		}
+		if storedCount > 0 {
+			return s.publishAfterFailure(db, current, board)
 		}
 		if err := requireUnlocked(current, author); err != nil {
 			return err
@@ -82,7 +88,7 @@ func (s *Service) AddStroke(ctx context.Context, caller room.Caller, command api
 		}
 		board.Revision++
 		stroke.Revision, stroke.AuthorUserID, stroke.CreatedAt = board.Revision, author.UserID, s.clock.Now()
-		if err := saveRevision(db, board, func(tx *gorm.DB) *gorm.DB { return tx.Create(&stroke) }); err != nil {
+		if err := s.saveRevision(db, board, func(tx *gorm.DB) *gorm.DB { return tx.Create(&stroke) }); err != nil {
 			return err
 		}
 		current.PublishToSpace(board.SpaceID, "board:stroke", api.BoardStrokeEvent{SpaceID: board.SpaceID, Stroke: stroke.toAPI()})
@@ -126,8 +132,11 @@ func (s *Service) EraseStrokes(ctx context.Context, caller room.Caller, command 
 		var strokes []Stroke
 		err := selectVisible(db, board.SpaceID).Select("id", "revision", "author_id").
 			Where("id = ANY(?)", postgres.UUIDArray(command.StrokeIds)).Order("revision").Find(&strokes).Error
-		if err != nil || len(strokes) == 0 {
+		if err != nil {
 			return err
+		}
+		if len(strokes) == 0 {
+			return s.publishAfterFailure(db, current, board)
 		}
 		revisions := make([]int, len(strokes))
 		for index, stroke := range strokes {
@@ -137,7 +146,7 @@ func (s *Service) EraseStrokes(ctx context.Context, caller room.Caller, command 
 			revisions[index] = stroke.Revision
 		}
 		board.Revision++
-		err = saveRevision(db, board, func(tx *gorm.DB) *gorm.DB {
+		err = s.saveRevision(db, board, func(tx *gorm.DB) *gorm.DB {
 			return s.markDeleted(tx.Where("revision IN ?", revisions), board)
 		})
 		if err != nil {
@@ -157,7 +166,7 @@ func (s *Service) Clear(ctx context.Context, caller room.Caller, command api.Boa
 		}
 		board.Revision++
 		board.ClearedRevision = board.Revision
-		if err := saveRevision(db, board, func(tx *gorm.DB) *gorm.DB { return s.markDeleted(tx, board) }); err != nil {
+		if err := s.saveRevision(db, board, func(tx *gorm.DB) *gorm.DB { return s.markDeleted(tx, board) }); err != nil {
 			return err
 		}
 		current.PublishToSpace(board.SpaceID, "board:clear", api.BoardClearEvent{SpaceID: board.SpaceID, Revision: board.Revision})
@@ -210,13 +219,35 @@ func saveBoard(db *gorm.DB, board Board) error {
 }
 
 // saveRevision stores board and the change to its strokes in one transaction.
-func saveRevision(db *gorm.DB, board Board, changeStrokes func(tx *gorm.DB) *gorm.DB) error {
-	return db.Transaction(func(tx *gorm.DB) error {
+func (s *Service) saveRevision(db *gorm.DB, board Board, changeStrokes func(tx *gorm.DB) *gorm.DB) error {
+	err := db.Transaction(func(tx *gorm.DB) error {
 		if err := saveBoard(tx, board); err != nil {
 			return fmt.Errorf("store board revision %d: %w", board.Revision, err)
 		}
 		return changeStrokes(tx).Error
 	})
+	s.retries.RecordAttempt(board.SpaceID, true, err)
+	return err
+}
+
+// publishAfterFailure handles a command that changed nothing. If the last write to board failed, it
+// may have been committed without its event, so the latest revision is published.
+func (s *Service) publishAfterFailure(db *gorm.DB, current *room.Room, board Board) error {
+	if !s.retries.RecordAttempt(board.SpaceID, false, nil) || board.Revision == 0 {
+		return nil
+	}
+	changes, err := listChanges(db, board, board.Revision-1, defaultPageBytes)
+	switch {
+	case err != nil:
+		s.retries.RecordAttempt(board.SpaceID, false, err)
+	case board.Revision == board.ClearedRevision:
+		current.PublishToSpace(board.SpaceID, "board:clear", api.BoardClearEvent{SpaceID: board.SpaceID, Revision: board.Revision})
+	case len(changes.Strokes) > 0:
+		current.PublishToSpace(board.SpaceID, "board:stroke", api.BoardStrokeEvent{SpaceID: board.SpaceID, Stroke: changes.Strokes[0]})
+	default:
+		current.PublishToSpace(board.SpaceID, "board:erase", api.BoardEraseEvent{SpaceID: board.SpaceID, Revision: board.Revision, ErasedRevisions: changes.ErasedRevisions})
+	}
+	return err
 }
 
 func requireUnlocked(current *room.Room, participant *room.Participant) error {
