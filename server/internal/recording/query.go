@@ -157,8 +157,7 @@ func (l *Library) SaveProgress(ctx context.Context, principal auth.Principal, id
 
 // Shareable is a recording as a lesson's shared video.
 type Shareable struct {
-	Title       string
-	DurationSec int
+	Title string
 	// PlaybackURL is the same throughout a clock hour. It expires, so do not store it.
 	PlaybackURL string
 }
@@ -169,7 +168,7 @@ func (l *Library) GetShareable(ctx context.Context, lessonID, recordingID uuid.U
 	if err != nil {
 		return Shareable{}, err
 	}
-	return Shareable{Title: row.Title, DurationSec: row.getDurationSec(), PlaybackURL: l.signURL(row.PlaybackID, render.VideoFileName)}, nil
+	return Shareable{Title: row.Title, PlaybackURL: l.signURL(row.PlaybackID, render.VideoFileName)}, nil
 }
 
 // publishChange tells everyone who may view the lesson's recordings to read them again.

@@ -82,7 +82,7 @@ export async function undoStroke(): Promise<void> {
   const pendingStroke = state.pendingStrokes.at(-1);
   if (pendingStroke) {
     removePendingStroke(pendingStroke.id);
-    // The stroke may already be on its way to the server.
+    // The stroke may already be in flight.
     if (isJoined) await eraseStrokes([pendingStroke.id]);
     return;
   }

@@ -34,9 +34,9 @@ export function findLastGesture(ownStrokes: readonly BoardStroke[]): BoardStroke
 }
 
 function isContinuation(previous: BoardStroke | undefined, stroke: BoardStroke): boolean {
-  const joint = previous && getDrawing(previous).points[MAX_STROKE_POINT_COUNT - 1];
+  const endPoint = previous && getDrawing(previous).points[MAX_STROKE_POINT_COUNT - 1];
   const [start] = getDrawing(stroke).points;
-  return joint !== undefined && joint.x === start?.x && joint.y === start.y;
+  return endPoint !== undefined && endPoint.x === start?.x && endPoint.y === start.y;
 }
 
 /** Returns points at most `spacing` apart, so that a fast eraser skips no thin stroke. */
@@ -71,13 +71,14 @@ export function createHitTest(drawing: Drawing, textBox?: TextBox): HitTest {
   const outline = getOutline(drawing);
   const bounds = textBox ?? getBounds(outline);
   return (point, radius) => {
-    const reach = radius + getLineWidth(drawing.size) / 2;
+    const hitDistance = radius + getLineWidth(drawing.size) / 2;
     const isNearBounds =
-      Math.abs(point.x - bounds.x - bounds.width / 2) <= bounds.width / 2 + reach &&
-      Math.abs(point.y - bounds.y - bounds.height / 2) <= bounds.height / 2 + reach;
+      Math.abs(point.x - bounds.x - bounds.width / 2) <= bounds.width / 2 + hitDistance &&
+      Math.abs(point.y - bounds.y - bounds.height / 2) <= bounds.height / 2 + hitDistance;
     if (textBox || !isNearBounds) return isNearBounds;
     return outline.some(
-      (vertex, index) => getSegmentDistance(point, vertex, outline[index + 1] ?? vertex) <= reach,
+      (vertex, index) =>
+        getSegmentDistance(point, vertex, outline[index + 1] ?? vertex) <= hitDistance,
     );
   };
 }
