@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 
 import { useTranslation } from '@/lib/i18n';
@@ -32,6 +32,7 @@ export function cancelConfirmation(): void {
 /** Asks the user and resolves to whether they confirmed. A new request cancels an open one. */
 export function confirmAction(options: ConfirmOptions): Promise<boolean> {
   cancelConfirmation();
+  Keyboard.dismiss();
   return new Promise((resolve) => useConfirmStore.setState({ request: { ...options, resolve } }));
 }
 

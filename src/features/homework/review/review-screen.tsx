@@ -12,6 +12,7 @@ import { FormScrollView } from '@/components/form-scroll-view';
 import { FormTextField } from '@/components/form-text-field';
 import { OfflineBanner } from '@/components/offline-banner';
 import { showSnackbar } from '@/components/snackbar';
+import { SubmitButton } from '@/components/submit-button';
 import { useDiscardGuard } from '@/components/use-discard-guard';
 import { api } from '@/lib/api';
 import { translateError, useTranslation } from '@/lib/i18n';
@@ -84,7 +85,7 @@ function ReviewForm({ latest }: { latest: Submission }): ReactNode {
       {mutation.error && (
         <Banner icon="alert-circle-outline" tone="error" message={translateError(mutation.error)} />
       )}
-      <Button
+      <SubmitButton
         label={t(nextId ? 'homework.review.saveAndNext' : 'homework.review.save')}
         isLoading={mutation.isPending}
         onPress={handleSubmit((review) => mutation.mutate(review))}

@@ -3,7 +3,6 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { Button } from '@/components/button';
 import { ClassPicker } from '@/components/class-picker';
 import { DateField } from '@/components/date-field';
 import { Field } from '@/components/field';
@@ -12,6 +11,7 @@ import { FormTextField, translateFieldError } from '@/components/form-text-field
 import { RowGroup } from '@/components/list-row';
 import { OfflineBanner } from '@/components/offline-banner';
 import { SegmentedControl } from '@/components/segmented-control';
+import { SubmitButton } from '@/components/submit-button';
 import { SwitchRow } from '@/components/switch-row';
 import type { Schema } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
@@ -54,7 +54,7 @@ export function LessonForm({ lesson }: { lesson?: Schema<'Lesson'> }): ReactNode
   return (
     <FormScrollView
       footer={
-        <Button
+        <SubmitButton
           label={t(lesson ? 'common.save' : 'schedule.form.createLesson')}
           isLoading={submission.isPending}
           onPress={handleSubmit((values) => submission.mutate(values))}

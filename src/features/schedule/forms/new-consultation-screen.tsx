@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { type InferType, object, string } from 'yup';
 
-import { Button } from '@/components/button';
 import { EMAIL_INPUT_PROPS } from '@/components/email-input-props';
 import { Field } from '@/components/field';
 import { FormScrollView } from '@/components/form-scroll-view';
@@ -14,6 +13,7 @@ import { OfflineBanner } from '@/components/offline-banner';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { SegmentedControl } from '@/components/segmented-control';
+import { SubmitButton } from '@/components/submit-button';
 import { api } from '@/lib/api';
 import { getLocale, type Locale, useTranslation } from '@/lib/i18n';
 import { emailSchema } from '@/lib/validation';
@@ -61,7 +61,7 @@ export function NewConsultationScreen(): ReactNode {
       <ScreenHeader title={t('consultation.new')} />
       <FormScrollView
         footer={
-          <Button
+          <SubmitButton
             label={t('consultation.send')}
             icon="paper-plane-outline"
             isLoading={submission.isPending}
