@@ -131,6 +131,22 @@ test('the author renames homework and then deletes it', async ({ school, openCli
   await expect(page.getByText('No homework yet')).toBeVisible();
 });
 
+test('lists an upload that a force-close interrupted', async ({ school, openClient }) => {
+  const classroom = await school.createClassroom({ studentCount: 1 });
+  const homework = await assignHomework(school, classroom);
+  const path = `/homework/${homework.id}`;
+  const client = await openClient(classroom.students[0], { path });
+  await client.page.route('**/files', (route) => route.abort());
+  await pickFiles(client.page, [buildFile('Scan.pdf')]);
+  await expect(client.page.getByText('Not uploaded')).toBeVisible();
+
+  // A browser does not keep the picked file, so the upload cannot resume.
+  await client.relaunch(path);
+
+  await expect(client.page.getByText('Remove the file and add it again.')).toBeVisible();
+  await expect(client.page.getByRole('button', { name: 'Remove Scan.pdf' })).toBeVisible();
+});
+
 test('completes a slow upload that outlasts the request timeout', async ({
   school,
   openClient,

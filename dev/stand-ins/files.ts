@@ -2,7 +2,15 @@ import axios from 'axios';
 
 import type { FileAdapters, LocalFile } from '@/lib/adapters/files';
 
+/** An object URL dies with its page, like a copy that the phone deletes while the app is closed. */
+const localFileUrls = new Set<string>();
 const downloadUrls = new Map<string, string>();
+
+function toLocalFile(file: File): LocalFile {
+  const uri = URL.createObjectURL(file);
+  localFileUrls.add(uri);
+  return { uri, name: file.name, sizeBytes: file.size, mime: file.type };
+}
 
 function pickFiles(accept: string): Promise<LocalFile[]> {
   return new Promise((resolve) => {
@@ -12,16 +20,7 @@ function pickFiles(accept: string): Promise<LocalFile[]> {
       accept,
     });
     input.addEventListener('cancel', () => resolve([]));
-    input.addEventListener('change', () =>
-      resolve(
-        Array.from(input.files ?? [], (file) => ({
-          uri: URL.createObjectURL(file),
-          name: file.name,
-          sizeBytes: file.size,
-          mime: file.type,
-        })),
-      ),
-    );
+    input.addEventListener('change', () => resolve(Array.from(input.files ?? [], toLocalFile)));
     input.click();
   });
 }
@@ -31,6 +30,13 @@ export const filesStandIn: FileAdapters = {
   pickDocuments: () => pickFiles(''),
   pickPhotos: () => pickFiles('image/*'),
   takePhoto: () => pickFiles('image/*'),
+
+  hasLocalFile: ({ uri }) => localFileUrls.has(uri),
+
+  deleteLocalFile({ uri }) {
+    localFileUrls.delete(uri);
+    URL.revokeObjectURL(uri);
+  },
 
   async upload(file, { url, headers, signal, onProgress }) {
     const form = new FormData();

@@ -48,6 +48,14 @@ function runCancellable<Result>(
   });
 }
 
+function hasLocalFile(file: LocalFile): boolean {
+  return new File(file.uri).exists;
+}
+
+function deleteLocalFile(file: LocalFile): void {
+  if (hasLocalFile(file)) new File(file.uri).delete();
+}
+
 function upload(file: LocalFile, request: TransferRequest): Promise<TransferResponse> {
   const task = createUploadTask(
     request.url,
@@ -109,6 +117,8 @@ export function createFileAdapters(): FileAdapters {
     pickDocuments,
     pickPhotos,
     takePhoto,
+    hasLocalFile,
+    deleteLocalFile,
     upload,
     download,
     findDownload,

@@ -40,7 +40,7 @@ async function compressPhotos(assets: ImagePickerAsset[] | null): Promise<LocalF
 }
 
 export async function pickDocuments(): Promise<LocalFile[]> {
-  const { assets } = await getDocumentAsync({ multiple: true });
+  const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
   return (assets ?? []).map(({ uri, name, mimeType }) => ({
     uri,
     name,

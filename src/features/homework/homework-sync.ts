@@ -4,11 +4,12 @@ import { useAdapters } from '@/lib/adapters';
 import { subscribeToConnection, useServerEvent } from '@/lib/realtime';
 import { registerSignOutHandler, useCurrentUser } from '@/lib/session';
 
+import { clearAnswerUploads, resumeAnswerUploads } from './answer/answer-uploads';
 import { getDraftStore, hasUnsavedDrafts, saveDrafts } from './answer/drafts';
-import { cancelAllUploads, hasQueuedUploads, retryTransientUploads } from './files/upload-queue';
+import { hasQueuedUploads, retryTransientUploads } from './files/upload-queue';
 import { refreshHomework } from './queries';
 
-/** Applies homework events, and resumes drafts and uploads when the connection returns. */
+/** Applies homework events, and resumes drafts and uploads at start-up and when the connection returns. */
 export function HomeworkSync(): null {
   const userId = useCurrentUser().id;
   const { files } = useAdapters();
@@ -24,7 +25,7 @@ export function HomeworkSync(): null {
     });
   }, [userId]);
 
-  useEffect(() => cancelAllUploads, []);
+  useEffect(() => resumeAnswerUploads(userId, files), [userId, files]);
 
   useEffect(
     () =>
@@ -32,6 +33,7 @@ export function HomeworkSync(): null {
         hasUnsavedHomework: () => hasUnsavedDrafts(userId) || hasQueuedUploads(),
         clearData() {
           getDraftStore(userId).clear();
+          clearAnswerUploads(userId, files);
           files.clearDownloads();
         },
       }),

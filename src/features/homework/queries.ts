@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { api, queryClient, type Schema } from '@/lib/api';
+import { api, getErrorCode, queryClient, type Schema } from '@/lib/api';
 
 export type Homework = Schema<'Homework'>;
 export type HomeworkSummary = Schema<'HomeworkSummary'>;
@@ -37,11 +37,28 @@ export function useHomeworkList(lessonId?: string): UseInfiniteQueryResult<Homew
   });
 }
 
+function requestHomework(id: string, signal: AbortSignal): Promise<Homework> {
+  return api.get('/homework/{id}', { path: { id }, signal });
+}
+
 export function useHomework(id: string): UseQueryResult<Homework> {
   return useQuery({
     queryKey: getHomeworkKey(id),
-    queryFn: ({ signal }) => api.get('/homework/{id}', { path: { id }, signal }),
+    queryFn: ({ signal }) => requestHomework(id, signal),
   });
+}
+
+/** Loads the homework into the cache that `useHomework` and `getOwnSubmission` read. */
+export function fetchHomework(id: string): Promise<Homework> {
+  return queryClient.fetchQuery({
+    queryKey: getHomeworkKey(id),
+    queryFn: ({ signal }) => requestHomework(id, signal),
+  });
+}
+
+/** Whether the homework or submission was deleted, or the user may no longer see it. */
+export function isUnavailableError(error: unknown): boolean {
+  return ['not_found', 'forbidden'].includes(getErrorCode(error));
 }
 
 export function useHomeworkStudents(id: string): UseQueryResult<HomeworkStudent[]> {

@@ -7,9 +7,10 @@ import { ErrorState } from '@/components/error-state';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { Skeleton, SkeletonList } from '@/components/skeleton';
-import { getErrorCode } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
+
+import { isUnavailableError } from './queries';
 
 interface QueryScreenProps<Data> {
   title: string;
@@ -22,7 +23,7 @@ interface QueryScreenProps<Data> {
 export function QueryScreen<Data>(props: QueryScreenProps<Data>): ReactNode {
   const { title, query, headerRight, children } = props;
   const t = useTranslation();
-  const isRefused = ['not_found', 'forbidden'].includes(getErrorCode(query.error));
+  const isRefused = isUnavailableError(query.error);
 
   function renderBody(): ReactNode {
     if (isRefused) {

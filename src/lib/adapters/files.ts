@@ -1,4 +1,4 @@
-/** A file on the device that the user has picked. */
+/** The app's temporary copy of a file that the user has picked. */
 export interface LocalFile {
   uri: string;
   name: string;
@@ -39,6 +39,10 @@ export interface FileAdapters {
   pickPhotos: () => Promise<LocalFile[]>;
   /** Rejects with CameraPermissionError when the permission is denied. */
   takePhoto: () => Promise<LocalFile[]>;
+  /** The system can delete the copy while the app is closed. */
+  hasLocalFile: (file: LocalFile) => boolean;
+  /** Does nothing if the copy is already gone. */
+  deleteLocalFile: (file: LocalFile) => void;
   /** Sends a multipart POST with the fields `name` and `file`. */
   upload: (file: LocalFile, request: TransferRequest) => Promise<TransferResponse>;
   /** Stores the content in the download cache if the status is 200. */

@@ -51,7 +51,7 @@ export function AnswerFields({ homework, editor, isResubmission }: AnswerFieldsP
       <AttachmentEditor
         homeworkId={homework.id}
         attachments={answer.files}
-        onAdd={(file) => edit(({ text, files }) => ({ text, files: [...files, file] }))}
+        onPick={editor.attachFile}
         onRemove={(file) =>
           edit(({ text, files }) => ({ text, files: files.filter(({ id }) => id !== file.id) }))
         }

@@ -8,6 +8,7 @@ import { Chip } from '@/components/chip';
 import { FormScrollView } from '@/components/form-scroll-view';
 import { MessageText } from '@/components/message-list/message-text';
 import { OfflineBanner } from '@/components/offline-banner';
+import { SubmitButton } from '@/components/submit-button';
 import { Text } from '@/components/text';
 import type { Schema } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
@@ -76,7 +77,7 @@ function Actions(props: { editor: AnswerEditor; isResubmission: boolean }): Reac
         {isResubmission && (
           <Button label={t('common.cancel')} variant="secondary" onPress={editor.discardChanges} />
         )}
-        <Button
+        <SubmitButton
           label={t(isResubmission ? 'homework.answer.resubmit' : 'homework.answer.submit')}
           className="flex-1"
           disabled={isResubmission && !editor.hasChanges}

@@ -4,6 +4,8 @@ import { useStore } from 'zustand';
 
 import { confirmAction } from '@/components/confirm-dialog';
 import { showSnackbar } from '@/components/snackbar';
+import { useAdapters } from '@/lib/adapters';
+import type { LocalFile } from '@/lib/adapters/files';
 import { playHaptic } from '@/lib/haptics';
 import { translate, translateError } from '@/lib/i18n';
 import { useCurrentUser } from '@/lib/session';
@@ -11,6 +13,7 @@ import { useCurrentUser } from '@/lib/session';
 import { cancelUploads, useHasPendingUploads } from '../files/upload-queue';
 import { isTextTooLong } from '../limits';
 import { type Homework, refreshHomework } from '../queries';
+import { addAnswerUpload } from './answer-uploads';
 import {
   type Answer,
   editAnswer,
@@ -33,12 +36,14 @@ export interface AnswerEditor {
   submitError?: string;
   startEditing: () => void;
   edit: (change: (answer: Answer) => Answer) => void;
+  attachFile: (file: LocalFile) => void;
   discardChanges: () => Promise<void>;
   submit: () => void;
 }
 
 export function useAnswerEditor({ id, submission }: Homework): AnswerEditor {
   const userId = useCurrentUser().id;
+  const { files } = useAdapters();
   const localDraft = useStore(
     getDraftStore(userId),
     ({ drafts }) => drafts[id] as LocalDraft | undefined,
@@ -85,6 +90,11 @@ export function useAnswerEditor({ id, submission }: Homework): AnswerEditor {
     editAnswer(userId, id, change);
   }
 
+  function attachFile(file: LocalFile): void {
+    setHasStartedEditing(true);
+    addAnswerUpload(userId, files, { homeworkId: id, file });
+  }
+
   async function discardChanges(): Promise<void> {
     if (hasChanges) {
       const isConfirmed = await confirmAction({
@@ -113,6 +123,7 @@ export function useAnswerEditor({ id, submission }: Homework): AnswerEditor {
     submitError: hasTriedSubmit ? findSubmitBlocker() : requestError,
     startEditing: () => setHasStartedEditing(true),
     edit,
+    attachFile,
     discardChanges,
     submit,
   };

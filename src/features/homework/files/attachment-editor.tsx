@@ -18,19 +18,13 @@ import type { FileRef } from '../queries';
 import { FileRow } from './file-row';
 import { applyFileLimits, namePhotos, type Refusal } from './file-rules';
 import { StoredFile } from './stored-file';
-import {
-  enqueueUpload,
-  type PendingUpload,
-  removeUpload,
-  retryUpload,
-  usePendingUploads,
-} from './upload-queue';
+import { type PendingUpload, removeUpload, retryUpload, usePendingUploads } from './upload-queue';
 
 interface AttachmentEditorProps {
   homeworkId: string;
   attachments: FileRef[];
-  /** Called when an upload completes, which can be after this component has unmounted. */
-  onAdd: (file: FileRef) => void;
+  /** Called for each picked file within the limits. The caller queues its upload. */
+  onPick: (file: LocalFile) => void;
   onRemove: (file: FileRef) => void;
 }
 
@@ -46,7 +40,7 @@ function showPickerError(error: unknown): void {
 }
 
 export function AttachmentEditor(props: AttachmentEditorProps): ReactNode {
-  const { homeworkId, attachments, onAdd, onRemove } = props;
+  const { homeworkId, attachments, onPick, onRemove } = props;
   const t = useTranslation();
   const { files } = useAdapters();
   const uploads = usePendingUploads(homeworkId);
@@ -66,9 +60,7 @@ export function AttachmentEditor(props: AttachmentEditorProps): ReactNode {
       const named = picker === 'photo' ? namePhotos(picked, names) : picked;
       const result = applyFileLimits(named, names.length);
       setRefusals(result.refusals);
-      for (const file of result.accepted) {
-        enqueueUpload({ homeworkId, file, files, onUploaded: onAdd });
-      }
+      for (const file of result.accepted) onPick(file);
     } catch (error) {
       showPickerError(error);
     }
@@ -156,12 +148,22 @@ export function AttachmentEditor(props: AttachmentEditorProps): ReactNode {
 function UploadRow({ upload }: { upload: PendingUpload }): ReactNode {
   const t = useTranslation();
   const { id, file, progress, error } = upload;
-  const errorMessage = error?.isTransient
-    ? t('homework.files.uploadInterrupted')
-    : error && translateError(error);
+  const isMissing = error?.code === 'file_unavailable';
+
+  function describeError(): string | undefined {
+    if (!error) return undefined;
+    if (isMissing) return t('homework.files.missing');
+    return error.isTransient ? t('homework.files.uploadInterrupted') : translateError(error);
+  }
+
   return (
-    <FileRow file={file} localUri={file.uri} progress={progress} errorMessage={errorMessage}>
-      {error && (
+    <FileRow
+      file={file}
+      localUri={isMissing ? null : file.uri}
+      progress={progress}
+      errorMessage={describeError()}
+    >
+      {error && !isMissing && (
         <IconButton
           icon="refresh"
           color="accent"

@@ -63,11 +63,13 @@ async function runTransfer(
   }
 }
 
+/** Rejects with `file_unavailable` if the device no longer has `file`. */
 export async function uploadFile(
   files: FileAdapters,
   file: LocalFile,
   options: TransferOptions,
 ): Promise<FileRef> {
+  if (!files.hasLocalFile(file)) throw new ApiError('file_unavailable', `${file.uri} is missing`);
   const target = { path: '/files', sizeBytes: file.sizeBytes };
   const response = await runTransfer(target, options, (request) => files.upload(file, request));
   if (response.status !== 201) throw toApiError(response);

@@ -4,10 +4,10 @@ import type { FileAdapters, TransferRequest, TransferResponse } from '@/lib/adap
 import { buildUser, fakeServer, signInAs } from '@/testing';
 
 import {
-  cancelAllUploads,
   enqueueUpload,
   removeUpload,
   retryTransientUploads,
+  suspendUploads,
   usePendingUploads,
 } from './upload-queue';
 
@@ -15,6 +15,8 @@ let transfers: (TransferRequest & { respond: (response: TransferResponse) => voi
 let uploadedNames: string[];
 
 const files = {
+  hasLocalFile: (_file) => true,
+  deleteLocalFile(_file) {},
   upload: (_file, request) =>
     new Promise((resolve, reject) => {
       request.signal.addEventListener('abort', () => reject(new Error('aborted')));
@@ -55,7 +57,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  act(cancelAllUploads);
+  act(suspendUploads);
   await advanceSeconds(0);
   jest.useRealTimers();
 });

@@ -12,7 +12,12 @@ interface UploadRequest {
   homeworkId: string;
   file: LocalFile;
   files: FileAdapters;
+  /** Runs before each attempt. A rejection fails the attempt. */
+  prepare?: () => Promise<void>;
+  /** Can be called after the screen that picked the file has closed. */
   onUploaded: (file: FileRef) => void;
+  /** Called when the upload completes or is cancelled, but not when it is suspended. */
+  onRemoved?: () => void;
 }
 
 export interface PendingUpload extends UploadRequest {
@@ -39,6 +44,7 @@ async function startNextUpload(): Promise<void> {
   const controller = new AbortController();
   activeUpload = { id, controller };
   try {
+    await upload.prepare?.();
     const uploaded = await uploadFile(upload.files, upload.file, {
       signal: controller.signal,
       onProgress: (progress) => updateUpload(id, { progress }),
@@ -70,12 +76,16 @@ export function retryTransientUploads(): void {
   }
 }
 
-/** Removes the upload from the queue, and aborts it if it is running. */
+/** Removes the upload from the queue, aborts it if it is running, and deletes its local file. */
 export function removeUpload(id: string): void {
+  const removed = useUploadQueue.getState().uploads.find((upload) => upload.id === id);
+  if (!removed) return;
   useUploadQueue.setState(({ uploads }) => ({
     uploads: uploads.filter((upload) => upload.id !== id),
   }));
   if (activeUpload?.id === id) activeUpload.controller.abort();
+  removed.onRemoved?.();
+  removed.files.deleteLocalFile(removed.file);
 }
 
 export function cancelUploads(homeworkId: string): void {
@@ -84,8 +94,10 @@ export function cancelUploads(homeworkId: string): void {
   }
 }
 
-export function cancelAllUploads(): void {
-  for (const { id } of useUploadQueue.getState().uploads) removeUpload(id);
+/** Empties the queue but keeps the local files, so that the uploads can be queued again. */
+export function suspendUploads(): void {
+  useUploadQueue.setState({ uploads: [] });
+  activeUpload?.controller.abort();
 }
 
 export function hasQueuedUploads(): boolean {

@@ -5,22 +5,24 @@ import { type ReactNode, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Banner } from '@/components/banner';
-import { Button } from '@/components/button';
 import { ClassPicker } from '@/components/class-picker';
 import { DateField } from '@/components/date-field';
 import { FormScrollView } from '@/components/form-scroll-view';
 import { FormTextField, translateFieldError } from '@/components/form-text-field';
 import { OfflineBanner } from '@/components/offline-banner';
 import { showSnackbar } from '@/components/snackbar';
+import { SubmitButton } from '@/components/submit-button';
 import { TimeField } from '@/components/time-field';
 import { useDiscardGuard } from '@/components/use-discard-guard';
+import { useAdapters } from '@/lib/adapters';
+import type { LocalFile } from '@/lib/adapters/files';
 import { api } from '@/lib/api';
 import { translateError, useTranslation } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
 import { getServerNowMs, toDateKey } from '@/lib/time';
 
 import { AttachmentEditor } from '../files/attachment-editor';
-import { cancelUploads, useHasPendingUploads } from '../files/upload-queue';
+import { cancelUploads, enqueueUpload, useHasPendingUploads } from '../files/upload-queue';
 import { type FileRef, type Homework, storeHomework } from '../queries';
 import { homeworkSchema, type HomeworkValues, toInput } from './form-values';
 import { LessonPicker } from './lesson-picker';
@@ -34,6 +36,7 @@ interface HomeworkFormProps {
 
 export function HomeworkForm({ id, defaultValues, saved }: HomeworkFormProps): ReactNode {
   const t = useTranslation();
+  const { files } = useAdapters();
   const hasPendingUploads = useHasPendingUploads(id);
   const { control, handleSubmit, formState, getValues, setValue, trigger } = useForm({
     resolver: yupResolver(homeworkSchema),
@@ -64,8 +67,17 @@ export function HomeworkForm({ id, defaultValues, saved }: HomeworkFormProps): R
     if (formState.isSubmitted) void trigger();
   }
 
-  function editAttachments(edit: (files: FileRef[]) => FileRef[]): void {
+  function editAttachments(edit: (current: FileRef[]) => FileRef[]): void {
     setValue('attachments', edit(getValues('attachments')), { shouldDirty: true });
+  }
+
+  function attachFile(file: LocalFile): void {
+    enqueueUpload({
+      homeworkId: id,
+      file,
+      files,
+      onUploaded: (uploaded) => editAttachments((current) => [...current, uploaded]),
+    });
   }
 
   const footer = (
@@ -80,7 +92,7 @@ export function HomeworkForm({ id, defaultValues, saved }: HomeworkFormProps): R
           message={t('homework.files.waitForUploads')}
         />
       )}
-      <Button
+      <SubmitButton
         label={t(saved ? 'common.save' : 'homework.form.submit')}
         disabled={hasPendingUploads}
         isLoading={mutation.isPending}
@@ -135,9 +147,9 @@ export function HomeworkForm({ id, defaultValues, saved }: HomeworkFormProps): R
       <AttachmentEditor
         homeworkId={id}
         attachments={attachments}
-        onAdd={(file) => editAttachments((files) => [...files, file])}
+        onPick={attachFile}
         onRemove={(removed) =>
-          editAttachments((files) => files.filter((file) => file.id !== removed.id))
+          editAttachments((current) => current.filter((file) => file.id !== removed.id))
         }
       />
     </FormScrollView>
