@@ -31,7 +31,7 @@ export function BoardReplay({ strokes, positionSec, onSeek }: BoardReplayProps):
     () => (
       <BoardCanvas
         strokes={visibleStrokes}
-        accessibilityLabel={t('recordings.board.label', { count: visibleStrokes.length })}
+        accessibilityLabel={t('board.canvas', { count: visibleStrokes.length })}
       />
     ),
     [visibleStrokes, t],

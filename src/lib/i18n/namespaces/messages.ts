@@ -26,10 +26,10 @@ export const messages = defineNamespace({
     loadEarlier: 'Показати попередні',
     linkFailed: 'Не вдалося відкрити посилання.',
     tooLong: {
-      one: 'Задовге на {{count}} символ',
-      few: 'Задовге на {{count}} символи',
-      many: 'Задовге на {{count}} символів',
-      other: 'Задовге на {{count}} символи',
+      one: 'Скоротіть на {{count}} символ',
+      few: 'Скоротіть на {{count}} символи',
+      many: 'Скоротіть на {{count}} символів',
+      other: 'Скоротіть на {{count}} символа',
     },
     status: {
       sending: 'Надсилається',
@@ -46,10 +46,10 @@ export const messages = defineNamespace({
     loadEarlier: 'Показать предыдущие',
     linkFailed: 'Не удалось открыть ссылку.',
     tooLong: {
-      one: 'Длиннее лимита на {{count}} символ',
-      few: 'Длиннее лимита на {{count}} символа',
-      many: 'Длиннее лимита на {{count}} символов',
-      other: 'Длиннее лимита на {{count}} символа',
+      one: 'Сократите на {{count}} символ',
+      few: 'Сократите на {{count}} символа',
+      many: 'Сократите на {{count}} символов',
+      other: 'Сократите на {{count}} символа',
     },
     status: {
       sending: 'Отправляется',

@@ -30,7 +30,6 @@ export const recordings = defineNamespace({
     resumed: 'Continuing from {{position}}',
     startOver: 'Start over',
     board: {
-      label: { one: 'Board with {{count}} drawing', other: 'Board with {{count}} drawings' },
       empty: 'The board is empty here',
       skipToDrawing: 'Go to {{position}}',
       enlarge: 'Enlarge the board',
@@ -96,12 +95,6 @@ export const recordings = defineNamespace({
     resumed: 'Продовжуємо з {{position}}',
     startOver: 'З початку',
     board: {
-      label: {
-        one: 'Дошка: {{count}} елемент',
-        few: 'Дошка: {{count}} елементи',
-        many: 'Дошка: {{count}} елементів',
-        other: 'Дошка: {{count}} елемента',
-      },
       empty: 'Зараз дошка порожня',
       skipToDrawing: 'Перейти до {{position}}',
       enlarge: 'Збільшити дошку',
@@ -166,12 +159,6 @@ export const recordings = defineNamespace({
     resumed: 'Продолжаем с {{position}}',
     startOver: 'С начала',
     board: {
-      label: {
-        one: 'Доска: {{count}} элемент',
-        few: 'Доска: {{count}} элемента',
-        many: 'Доска: {{count}} элементов',
-        other: 'Доска: {{count}} элемента',
-      },
       empty: 'Сейчас доска пуста',
       skipToDrawing: 'Перейти к {{position}}',
       enlarge: 'Увеличить доску',

@@ -189,7 +189,7 @@ export const schedule = defineNamespace({
     dayWithLessons: '{{day}}, есть занятия',
     consultation: 'Консультация',
     status: {
-      scheduled: 'По плану',
+      scheduled: 'Запланировано',
       invited: 'Приглашение',
       live: 'В эфире',
       ended: 'Завершено',

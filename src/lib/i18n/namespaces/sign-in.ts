@@ -24,7 +24,7 @@ export const signIn = defineNamespace({
   },
   uk: {
     title: 'Вітаємо в Klasno',
-    subtitle: 'Увійдіть зі своїм шкільним акаунтом.',
+    subtitle: 'Увійдіть у свій шкільний акаунт.',
     email: 'Шкільна пошта',
     password: 'Пароль',
     showPassword: 'Показати пароль',
@@ -45,7 +45,7 @@ export const signIn = defineNamespace({
   },
   ru: {
     title: 'Добро пожаловать в Klasno',
-    subtitle: 'Войдите со своим школьным аккаунтом.',
+    subtitle: 'Войдите в свой школьный аккаунт.',
     email: 'Школьная почта',
     password: 'Пароль',
     showPassword: 'Показать пароль',
