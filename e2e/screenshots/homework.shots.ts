@@ -79,6 +79,10 @@ test('student', async ({ school, openClient }) => {
   await client.capture('submitted');
   await page.getByRole('button', { name: 'Edit answer' }).click();
   await client.capture('resubmit');
+  await page.getByRole('textbox', { name: 'Your answer' }).fill('I have redrawn task 2.');
+  await client.captureOverlay('discard-edits', {
+    trigger: page.getByRole('button', { name: 'Cancel' }),
+  });
   await page.getByRole('button', { name: 'Back', exact: true }).click();
 
   await client.navigate(`/homework/${homework.reviewed.id}`);
@@ -101,6 +105,25 @@ test('student', async ({ school, openClient }) => {
   await page.getByText('Not uploaded').waitFor();
   await page.getByText('2 of 5 files').scrollIntoViewIfNeeded();
   await client.capture('upload-errors');
+
+  await client.relaunch(`/homework/${homework.open.id}`);
+  await expect(client.page.getByText('Remove the file and add it again')).toBeVisible();
+  await client.page.getByRole('button', { name: 'Submit', exact: true }).click();
+  await client.page.getByText('2 of 5 files').scrollIntoViewIfNeeded();
+  await client.capture('upload-missing');
+});
+
+test('offline answer', async ({ school, openClient }) => {
+  const { student, homework } = await createScene(school);
+  const client = await openClient(student, { path: `/homework/${homework.open.id}` });
+  const { page } = client;
+  const answerField = page.getByRole('textbox', { name: 'Your answer' });
+  await expect(answerField).toBeVisible();
+  await client.context.setOffline(true);
+  await page.getByRole('button', { name: 'Open Worksheet.pdf' }).click();
+  await answerField.fill('The third side is 5 cm.');
+  await expect(page.getByText('Saved on this phone')).toBeVisible();
+  await client.capture('answer-offline');
 });
 
 test('teacher', async ({ school, openClient }) => {
@@ -131,6 +154,40 @@ test('teacher', async ({ school, openClient }) => {
   await client.navigate('/homework/new');
   await page.getByRole('button', { name: 'Assign to the class' }).click();
   await client.capture('new-with-errors');
+});
+
+test('mentor', async ({ school, openClient }) => {
+  const { student, homework } = await createScene(school);
+  const mentor = await school.createUser({ role: 'mentor' });
+  await school.query('UPDATE users SET mentor_id = $1 WHERE id = $2', [mentor.id, student.id]);
+  const client = await openClient(mentor, { path: '/homework' });
+  const { page } = client;
+  await expect(page.getByText('In progress')).toBeVisible();
+  await client.capture('mentor-list');
+
+  await page.getByRole('button', { name: homework.waiting.title }).click();
+  await page.getByRole('button', { name: student.displayName }).click();
+  await expect(page.getByRole('textbox', { name: 'Grade' })).toBeVisible();
+  await submitAnswer(school, student, homework.waiting, 'I have redrawn task 2.');
+  await expect(page.getByRole('button', { name: 'Show the new version' })).toBeVisible();
+  await client.capture('review-outdated');
+});
+
+test('teacher without homework or students', async ({ school, openClient }) => {
+  const classroom = await school.createClassroom({ studentCount: 0 });
+  const client = await openClient(classroom.teacher, { path: '/homework' });
+  const { page } = client;
+  await expect(page.getByText('No homework yet')).toBeVisible();
+  await client.capture('staff-empty');
+
+  const { id } = await assignHomework(school, classroom);
+  await client.navigate(`/homework/${id}`);
+  await expect(page.getByText('This class has no students')).toBeVisible();
+  await client.capture('no-students');
+
+  await page.getByRole('button', { name: 'Edit homework' }).click();
+  await page.getByRole('button', { name: 'Lesson (optional):' }).click();
+  await client.capture('lesson-picker');
 });
 
 test('empty and unavailable', async ({ school, openClient }) => {

@@ -17,6 +17,42 @@ test('student', async ({ school, openClient }) => {
   await client.capture('offline');
 });
 
+test('refused and overlong messages', async ({ school, openClient }) => {
+  const { student } = await createThread(school);
+  const client = await openClient(student, { path: '/mentor' });
+  const { page } = client;
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  const json = { code: 'invalid_request', message: 'the message is refused' };
+  await page.route('**/messages', (route) => route.fulfill({ status: 400, json }));
+  await sendMessage(page, 'Could we go over task 5 together?');
+  await expect(page.getByText('Not sent')).toBeVisible();
+  await page.getByTestId('message-input').fill('I keep getting a different answer. '.repeat(30));
+  await expect(page.getByTestId('snackbar')).toBeHidden();
+  await client.capture('not-sent-and-too-long');
+});
+
+test('mentor with many students', async ({ school, openClient }) => {
+  const { mentor } = await createThread(school);
+  for (let index = 0; index < 7; index++) await createThread(school, mentor);
+  const client = await openClient(mentor, { path: '/mentor' });
+  const searchField = client.page.getByRole('textbox', { name: 'Find a student' });
+  await expect(searchField).toBeVisible();
+  await client.capture('search');
+
+  await searchField.fill('Zzz');
+  await client.capture('search-no-match');
+});
+
+test('mentor without students', async ({ school, openClient }) => {
+  const client = await openClient(await school.createUser({ role: 'mentor' }), { path: '/mentor' });
+  await expect(client.page.getByText('No students yet')).toBeVisible();
+  await client.capture('no-students');
+
+  await client.navigate('/mentor-threads/00000000-0000-4000-8000-000000000000');
+  await expect(client.page.getByText('This chat is closed')).toBeVisible();
+  await client.capture('closed');
+});
+
 test('mentor', async ({ school, openClient }) => {
   const { mentor, student, post } = await createThread(school);
   for (const text of ['The power was off, so I missed English', 'Thank you!', '', '']) {

@@ -65,6 +65,10 @@ test('recording list', async ({ school, stack, openClient }) => {
   await viewer.capture('list');
   await viewer.context.setOffline(true);
   await viewer.capture('list-offline');
+
+  const teacherClient = await openClient(teacher, { path: '/recordings' });
+  await expect(teacherClient.page.getByText('44:10')).toBeVisible();
+  await teacherClient.capture('list-teacher');
 });
 
 test('recording notices', async ({ school, stack, openClient }) => {
@@ -140,6 +144,12 @@ test('player without a board', async ({ school, stack, openClient }) => {
   await client.page.getByRole('button', { name: 'Try again' }).click();
   await client.page.getByRole('button', { name: 'Pause' }).click();
   await client.capture('player');
+
+  await client.context.route('**/board', (route) => route.abort());
+  await client.relaunch(`/recordings/${id}`);
+  await expect(client.page.getByText('The board did not load')).toBeVisible();
+  await client.page.getByRole('button', { name: 'Pause' }).click();
+  await client.capture('player-board-error');
 });
 
 test('recording in the room', async ({ school, openClient }) => {

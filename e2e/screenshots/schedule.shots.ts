@@ -16,6 +16,7 @@ async function createSchoolWeek(school: School, status: 'scheduled' | 'live') {
   for (const options of [
     { title: 'Англійська: розмовний клуб', startsInMinutes: 90 },
     { title: 'Українська література', startsInMinutes: -60, status: 'ended' as const },
+    { title: 'Географія', startsInMinutes: -120 },
     { title: 'Біологія: клітина', startsInMinutes: DAY_MINUTES, status: 'cancelled' as const },
     { title: 'Історія України', startsInMinutes: DAY_MINUTES + 90 },
   ]) {
@@ -38,6 +39,11 @@ test('student schedule', async ({ school, openClient, connectSocket }) => {
   await client.context.setOffline(true);
   await expect(client.page.getByText('This is your saved schedule')).toBeVisible();
   await client.capture('offline');
+
+  await client.page.route('**/lessons?*', (route) => route.abort());
+  await client.context.setOffline(false);
+  await expect(client.page.getByText('Could not refresh')).toBeVisible();
+  await client.capture('stale');
 });
 
 test('empty, loading and failed schedule', async ({ school, openClient }) => {
@@ -72,6 +78,11 @@ test('teacher schedule', async ({ school, openClient, connectSocket }) => {
     trigger: page.getByRole('button', { name: 'Cancel consultation' }),
   });
 
+  await client.captureOverlay('resend-invitation', {
+    prepare: () => page.getByText(consultation.guestEmail).first().click(),
+    trigger: page.getByRole('button', { name: 'Send a new link' }),
+  });
+
   await page.getByRole('button', { name: 'Create' }).click();
   await client.capture('create');
   await page.getByRole('button', { name: 'New lesson' }).click();
@@ -80,6 +91,9 @@ test('teacher schedule', async ({ school, openClient, connectSocket }) => {
   await client.capture('lesson-form');
   await page.getByRole('button', { name: 'Class:' }).click();
   await client.capture('class-picker');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Date:' }).click();
+  await client.capture('date-picker');
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Start:' }).click();
   await client.capture('time-picker');
@@ -105,7 +119,12 @@ test('weekly lesson', async ({ school, openClient }) => {
     trigger: page.getByRole('button', { name: 'End lesson' }),
   });
 
-  await page.getByText('Алгебра: дроби').click();
+  await client.captureOverlay('cancel-following', {
+    prepare: () => page.getByText('Алгебра: дроби').first().click(),
+    trigger: page.getByRole('button', { name: 'Cancel this and following' }),
+  });
+
+  await page.getByText('Алгебра: дроби').first().click();
   await client.capture('manage-lesson');
   await page.getByRole('button', { name: 'Edit or move' }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Алгебра: відсотки');
@@ -118,7 +137,52 @@ test('weekly lesson', async ({ school, openClient }) => {
 });
 
 test('mentor schedule', async ({ school, openClient }) => {
-  const client = await openClient(await school.createUser({ role: 'mentor' }));
+  const mentor = await school.createUser({ role: 'mentor' });
+  const client = await openClient(mentor);
   await expect(client.page.getByText('No lessons scheduled')).toBeVisible();
   await client.capture('mentor-empty');
+
+  const { guestEmail } = await createConsultation(school, mentor, 10);
+  await expect(client.page.getByText(guestEmail)).toBeVisible();
+  await client.capture('mentor');
+});
+
+test('class picker without classes', async ({ school, openClient }) => {
+  const client = await openClient(await school.createUser({ role: 'teacher' }), {
+    path: '/lessons/new',
+    beforeLoad: (context) =>
+      context.route('**/classes*', (route) =>
+        route.fulfill({ json: { classes: [], hasMore: false } }),
+      ),
+  });
+  await client.page.getByRole('button', { name: 'Class:' }).click();
+  await expect(client.page.getByText('The school has no classes yet')).toBeVisible();
+  await client.capture('class-picker-empty');
+});
+
+test('class picker in a large school', async ({ school, openClient }) => {
+  const classIds: string[] = [];
+  for (let grade = 1; grade <= 11; grade++) {
+    for (const letter of 'АБВГД') {
+      classIds.push((await school.createClass({ name: `${grade}-${letter}`, students: [] })).id);
+    }
+  }
+  const teacher = await school.createUser({ role: 'teacher' });
+  const client = await openClient(teacher, { path: '/lessons/new' });
+  const { page } = client;
+  const searchField = page.getByRole('textbox', { name: 'Find a class' });
+  await page.getByRole('button', { name: 'Class:' }).click();
+  await expect(searchField).toBeVisible();
+  await client.capture('class-search');
+
+  await searchField.fill('11');
+  await expect(page.getByRole('radio', { name: '2-А' })).toBeHidden();
+  await client.capture('class-search-results');
+
+  await searchField.fill('12-Я');
+  await expect(page.getByText('No class has this name')).toBeVisible();
+  await client.capture('class-search-no-match');
+
+  // Later tests share this database and show the picker without its search.
+  await school.query('DELETE FROM classes WHERE id = ANY($1)', [classIds]);
 });

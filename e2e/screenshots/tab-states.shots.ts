@@ -32,6 +32,30 @@ for (const { name, endpoint } of TABS) {
   });
 }
 
+const ITEM_ID = '00000000-0000-4000-8000-000000000000';
+const DETAIL_SCREENS = [
+  { name: 'homework-detail', path: `/homework/${ITEM_ID}` },
+  { name: 'player', path: `/recordings/${ITEM_ID}` },
+  { name: 'edit-lesson', path: `/lessons/${ITEM_ID}` },
+];
+
+for (const { name, path } of DETAIL_SCREENS) {
+  test(`${name} loading and failed`, async ({ school, stack, openClient }) => {
+    const url = stack.apiUrl + path;
+    const pendingRoutes: Route[] = [];
+    const client = await openClient(await school.createUser({ role: 'teacher' }), {
+      path,
+      beforeLoad: (context) => context.route(url, (route) => pendingRoutes.push(route)),
+    });
+    await client.capture(`${name}-loading`);
+
+    await client.page.route(url, (route) => route.abort());
+    await Promise.all(pendingRoutes.map((route) => route.abort()));
+    await expect(client.page.getByText('Could not load this')).toBeVisible();
+    await client.capture(`${name}-error`);
+  });
+}
+
 test('unknown route', async ({ school, openClient }) => {
   const client = await openClient(await school.createUser(), { path: '/unknown' });
   await client.capture('not-found');
