@@ -16,13 +16,13 @@ export function Skeleton({ className = '' }: { className?: string }): ReactNode 
   return <View className={`rounded-chip bg-control ${className}`} />;
 }
 
-interface SkeletonListProps {
-  rowCount?: number;
-  /** Skeletons shown above the rows. */
-  children?: ReactNode;
+interface SkeletonGroupProps {
+  className?: string;
+  children: ReactNode;
 }
 
-export function SkeletonList({ rowCount = 4, children }: SkeletonListProps): ReactNode {
+/** Pulses its skeletons, and presents them to a screen reader as one loading indicator. */
+export function SkeletonGroup({ className = '', children }: SkeletonGroupProps): ReactNode {
   const t = useTranslation();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -33,17 +33,31 @@ export function SkeletonList({ rowCount = 4, children }: SkeletonListProps): Rea
 
   return (
     <Animated.View style={pulseStyle}>
-      <View role="progressbar" aria-label={t('common.loading')} className="gap-2.5 pt-3">
+      <View accessible role="progressbar" aria-label={t('common.loading')} className={className}>
         {children}
-        {Array.from({ length: rowCount }, (_, index) => (
-          <View key={index} style={{ opacity: 1 - index / (rowCount + 1) }}>
-            <Card className="gap-2.5 p-4">
-              <Skeleton className="h-4 w-3/5" />
-              <Skeleton className="h-3 w-1/3" />
-            </Card>
-          </View>
-        ))}
       </View>
     </Animated.View>
+  );
+}
+
+interface SkeletonListProps {
+  rowCount?: number;
+  /** Skeletons shown above the rows. */
+  children?: ReactNode;
+}
+
+export function SkeletonList({ rowCount = 4, children }: SkeletonListProps): ReactNode {
+  return (
+    <SkeletonGroup className="gap-2.5 pt-3">
+      {children}
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={{ opacity: 1 - index / (rowCount + 1) }}>
+          <Card className="gap-2.5 p-4">
+            <Skeleton className="h-4 w-3/5" />
+            <Skeleton className="h-3 w-1/3" />
+          </Card>
+        </View>
+      ))}
+    </SkeletonGroup>
   );
 }

@@ -10,7 +10,7 @@ import { ErrorState } from '@/components/error-state';
 import { MessageComposer } from '@/components/message-composer';
 import { MessageList } from '@/components/message-list';
 import { OfflineBanner } from '@/components/offline-banner';
-import { Skeleton } from '@/components/skeleton';
+import { Skeleton, SkeletonGroup } from '@/components/skeleton';
 import { useTranslation } from '@/lib/i18n';
 import { useIsOnline } from '@/lib/network';
 import { useIsConnected } from '@/lib/realtime';
@@ -104,16 +104,13 @@ function KeyboardSpacer(): ReactNode {
 }
 
 export function ConversationSkeleton(): ReactNode {
-  const t = useTranslation();
   return (
-    <View
-      role="progressbar"
-      aria-label={t('common.loading')}
-      className="flex-1 justify-end gap-2 px-4 pb-4"
-    >
-      <Skeleton className="h-16 w-3/4" />
-      <Skeleton className="h-12 w-1/2 self-end" />
-      <Skeleton className="h-16 w-2/3" />
+    <View className="flex-1 justify-end">
+      <SkeletonGroup className="gap-2 px-4 pb-4">
+        <Skeleton className="h-16 w-3/4" />
+        <Skeleton className="h-12 w-1/2 self-end" />
+        <Skeleton className="h-16 w-2/3" />
+      </SkeletonGroup>
     </View>
   );
 }

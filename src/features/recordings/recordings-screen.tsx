@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { useBottomPadding } from '@/components/screen';
 import { SectionHeader } from '@/components/section-header';
-import { Skeleton } from '@/components/skeleton';
+import { Skeleton, SkeletonGroup } from '@/components/skeleton';
 import { Spinner } from '@/components/spinner';
 import { usePullToRefresh } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
@@ -27,9 +27,8 @@ function openRecording(id: string): void {
 }
 
 function ListSkeleton(): ReactNode {
-  const t = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-2.5">
+    <SkeletonGroup className="gap-2.5">
       <Skeleton className="my-2 h-5 w-28" />
       {[0, 1, 2, 3].map((index) => (
         <Card key={index} className="flex-row items-center gap-3 p-2.5">
@@ -41,7 +40,7 @@ function ListSkeleton(): ReactNode {
           </View>
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

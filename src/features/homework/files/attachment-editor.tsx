@@ -4,21 +4,21 @@ import { Linking, View } from 'react-native';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { IconButton } from '@/components/icon-button';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
 import { showSnackbar } from '@/components/snackbar';
 import { Text } from '@/components/text';
 import { useAdapters } from '@/lib/adapters';
 import { CameraPermissionError, type LocalFile } from '@/lib/adapters/files';
-import { translate, translateError, useTranslation } from '@/lib/i18n';
+import { translate, useTranslation } from '@/lib/i18n';
 
 import { MAX_FILE_COUNT } from '../limits';
 import type { FileRef } from '../queries';
-import { FileRow } from './file-row';
+import { RemoveButton } from './file-row';
 import { applyFileLimits, namePhotos, type Refusal } from './file-rules';
 import { StoredFile } from './stored-file';
-import { type PendingUpload, removeUpload, retryUpload, usePendingUploads } from './upload-queue';
+import { usePendingUploads } from './upload-queue';
+import { UploadRow } from './upload-row';
 
 interface AttachmentEditorProps {
   homeworkId: string;
@@ -142,48 +142,5 @@ export function AttachmentEditor(props: AttachmentEditorProps): ReactNode {
         </RowGroup>
       </Sheet>
     </View>
-  );
-}
-
-function UploadRow({ upload }: { upload: PendingUpload }): ReactNode {
-  const t = useTranslation();
-  const { id, file, progress, error } = upload;
-  const isMissing = error?.code === 'file_unavailable';
-
-  function describeError(): string | undefined {
-    if (!error) return undefined;
-    if (isMissing) return t('homework.files.missing');
-    return error.isTransient ? t('homework.files.uploadInterrupted') : translateError(error);
-  }
-
-  return (
-    <FileRow
-      file={file}
-      localUri={isMissing ? null : file.uri}
-      progress={progress}
-      errorMessage={describeError()}
-    >
-      {error && !isMissing && (
-        <IconButton
-          icon="refresh"
-          color="accent"
-          accessibilityLabel={t('homework.files.retry', { name: file.name })}
-          onPress={() => retryUpload(id)}
-        />
-      )}
-      <RemoveButton name={file.name} onPress={() => removeUpload(id)} />
-    </FileRow>
-  );
-}
-
-function RemoveButton({ name, onPress }: { name: string; onPress: () => void }): ReactNode {
-  const t = useTranslation();
-  return (
-    <IconButton
-      icon="close"
-      color="secondary"
-      accessibilityLabel={t('homework.files.remove', { name })}
-      onPress={onPress}
-    />
   );
 }

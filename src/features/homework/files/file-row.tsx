@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { IconButton } from '@/components/icon-button';
 import { IconTile } from '@/components/icon-tile';
 import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
@@ -79,5 +80,17 @@ export function FileRow(props: FileRowProps): ReactNode {
       )}
       {children}
     </View>
+  );
+}
+
+export function RemoveButton({ name, onPress }: { name: string; onPress: () => void }): ReactNode {
+  const t = useTranslation();
+  return (
+    <IconButton
+      icon="close"
+      color="secondary"
+      accessibilityLabel={t('homework.files.remove', { name })}
+      onPress={onPress}
+    />
   );
 }

@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { Screen } from '@/components/screen';
-import { Skeleton } from '@/components/skeleton';
+import { Skeleton, SkeletonGroup } from '@/components/skeleton';
 import { showError } from '@/components/snackbar';
 import { getErrorCode } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
@@ -36,12 +35,11 @@ function Notice({ kind }: { kind: keyof typeof NOTICE_ICONS }): ReactNode {
 }
 
 function PlayerSkeleton(): ReactNode {
-  const t = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-2 px-4">
+    <SkeletonGroup className="gap-2 px-4">
       <Skeleton className="aspect-video w-full" />
       <Skeleton className="h-24 w-full" />
-    </View>
+    </SkeletonGroup>
   );
 }
 
