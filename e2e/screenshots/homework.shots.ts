@@ -109,6 +109,7 @@ test('student', async ({ school, openClient }) => {
   await client.relaunch(`/homework/${homework.open.id}`);
   await expect(client.page.getByText('Remove the file and add it again')).toBeVisible();
   await client.page.getByRole('button', { name: 'Submit', exact: true }).click();
+  await client.page.setViewportSize({ width: 360, height: 640 });
   await client.page.getByText('2 of 5 files').scrollIntoViewIfNeeded();
   await client.capture('upload-missing');
 });

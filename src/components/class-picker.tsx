@@ -61,6 +61,10 @@ export function ClassPicker({ value, ...props }: ClassPickerProps): ReactNode {
             isInSheet
             icon="search-outline"
             label={t('common.searchClasses')}
+            placeholder={t('common.searchClasses')}
+            isLabelHidden
+            autoCorrect={false}
+            returnKeyType="search"
             value={search ?? ''}
             maxLength={MAX_SEARCH_LENGTH}
             onChangeText={setSearch}

@@ -161,7 +161,12 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
 }
 
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
-  return <View className="pointer-events-none rounded-t-sheet bg-sheet" style={style} />;
+  return (
+    <View
+      className="pointer-events-none rounded-t-sheet border-t border-white/15 bg-sheet"
+      style={style}
+    />
+  );
 }
 
 function Handle(): ReactNode {

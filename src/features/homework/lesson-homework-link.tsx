@@ -1,17 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
-import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/card';
-import { Icon, type IconName } from '@/components/icon';
-import { IconTile } from '@/components/icon-tile';
+import { LinkCard } from '@/components/link-card';
 import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useSession } from '@/lib/session';
 
 import { formatDeadline } from './format';
 import { useHomeworkList } from './queries';
-import { SummaryRow } from './summary-row';
 
 /** More would push the screen's button off a small phone; the Homework tab lists them all. */
 const MAX_LINK_COUNT = 2;
@@ -30,7 +26,7 @@ export function LessonHomeworkLink({ lessonId }: { lessonId: string }): ReactNod
         key={id}
         icon="create"
         title={title}
-        caption={`${t('common.tabs.homework')} · ${formatDeadline(dueAt)}`}
+        caption={`${t('homework.title')} · ${formatDeadline(dueAt)}`}
         href={`/homework/${id}`}
       />
     ));
@@ -50,25 +46,5 @@ function AssignLink({ lessonId }: { lessonId: string }): ReactNode {
       caption={lesson.className}
       href={{ pathname: '/homework/new', params: { lessonId, classId: lesson.classId } }}
     />
-  );
-}
-
-interface LinkCardProps {
-  icon: IconName;
-  title: string;
-  caption: string;
-  href: Href;
-}
-
-function LinkCard({ icon, title, caption, href }: LinkCardProps): ReactNode {
-  return (
-    <Card className="p-3.5" onPress={() => router.push(href)}>
-      <SummaryRow
-        left={<IconTile icon={icon} />}
-        title={title}
-        caption={caption}
-        right={<Icon name="chevron-forward" size={18} color="secondary" />}
-      />
-    </Card>
   );
 }

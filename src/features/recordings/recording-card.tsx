@@ -49,8 +49,8 @@ function Thumbnail({ recording }: { recording: Schema<'Recording'> }): ReactNode
             contentFit="cover"
             accessibilityLabel={recording.title}
           />
-          <View className="absolute bottom-2 right-1.5 flex-row items-center gap-0.5 rounded-chip bg-black/75 px-1.5 py-px">
-            {watchedFraction === 1 && <Icon name="checkmark" size={12} color="success" />}
+          <View className="absolute bottom-2 right-1.5 flex-row items-center gap-1 rounded-chip bg-black/75 px-1.5 py-px">
+            {watchedFraction === 1 && <Icon name="checkmark-circle" size={14} color="success" />}
             <Text variant="chip">{formatDuration(recording.durationSec)}</Text>
           </View>
         </>

@@ -87,8 +87,8 @@ export function RecordingsScreen(): ReactNode {
       stickySectionHeadersEnabled={false}
       contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 16, paddingBottom }}
       ListHeaderComponent={query.data ? <OfflineBanner className="mt-2" /> : null}
-      ListEmptyComponent={<>{renderPlaceholder()}</>}
-      ListFooterComponent={<>{renderFooter()}</>}
+      ListEmptyComponent={<View className="grow">{renderPlaceholder()}</View>}
+      ListFooterComponent={<View>{renderFooter()}</View>}
       onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
       {...refreshProps}
     />

@@ -11,7 +11,7 @@ interface AnswerUpload {
 }
 
 /** The files that were picked for an answer and are not yet in its draft, in upload order. */
-const getUploadStore = defineUserStore<{ uploads: AnswerUpload[] }>('homework-uploads', {
+export const getUploadStore = defineUserStore<{ uploads: AnswerUpload[] }>('homework-uploads', {
   uploads: [],
 });
 

@@ -15,6 +15,7 @@ import {
 
 import { HomeworkSync } from '../homework-sync';
 import { type Homework, type Submission, useHomework } from '../queries';
+import { getUploadStore } from './answer-uploads';
 import { getDraftStore, saveDrafts } from './drafts';
 import { StudentHomework } from './student-homework';
 
@@ -74,6 +75,7 @@ function listBodies(route: string) {
 beforeEach(() => {
   signInAs(user);
   getDraftStore(user.id).clear();
+  getUploadStore(user.id).clear();
   fakeServer.onRequest(DRAFT_ROUTE, ({ body }) =>
     buildSubmission({ draft: { text: body.text.trim(), files: [] } }),
   );
@@ -157,6 +159,18 @@ it('warns that overdue work will be marked as late', async () => {
   await renderHomework({ dueAt: getTimestampIn(-1) });
 
   expect(screen.getByText(/marked as late/)).toBeTruthy();
+});
+
+it('does not ask to wait for an upload that has failed', async () => {
+  const file = { uri: 'scan.pdf', name: 'Scan.pdf', sizeBytes: 100, mime: 'application/pdf' };
+  await renderHomework({}, { pickDocuments: async () => [file], hasLocalFile: () => true });
+  act(() => setOnline(false));
+  fireEvent.press(screen.getByRole('button', { name: 'File' }));
+  await screen.findByText('Not uploaded');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
+
+  expect(screen.getByText(/Upload them again, or remove them/)).toBeTruthy();
 });
 
 it('offers the settings when the camera permission is denied', async () => {

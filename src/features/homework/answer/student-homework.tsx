@@ -9,6 +9,7 @@ import { FormScrollView } from '@/components/form-scroll-view';
 import { MessageText } from '@/components/message-list/message-text';
 import { OfflineBanner } from '@/components/offline-banner';
 import { SubmitButton } from '@/components/submit-button';
+import { SummaryRow } from '@/components/summary-row';
 import { Text } from '@/components/text';
 import type { Schema } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
@@ -19,7 +20,6 @@ import { ContentCard } from '../content-card';
 import { formatSent, getAnswerStatus, STATUS_TONES } from '../format';
 import { GradeTile } from '../grade-tile';
 import type { Homework, Submission } from '../queries';
-import { SummaryRow } from '../summary-row';
 import { AnswerFields } from './answer-fields';
 import { type AnswerEditor, useAnswerEditor } from './use-answer-editor';
 

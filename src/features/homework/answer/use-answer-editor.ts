@@ -10,7 +10,7 @@ import { playHaptic } from '@/lib/haptics';
 import { translate, translateError } from '@/lib/i18n';
 import { useCurrentUser } from '@/lib/session';
 
-import { cancelUploads, useHasPendingUploads } from '../files/upload-queue';
+import { cancelUploads, useHasFailedUploads, useHasPendingUploads } from '../files/upload-queue';
 import { isTextTooLong } from '../limits';
 import { type Homework, refreshHomework } from '../queries';
 import { addAnswerUpload } from './answer-uploads';
@@ -49,6 +49,7 @@ export function useAnswerEditor({ id, submission }: Homework): AnswerEditor {
     ({ drafts }) => drafts[id] as LocalDraft | undefined,
   );
   const hasPendingUploads = useHasPendingUploads(id);
+  const hasFailedUploads = useHasFailedUploads(id);
   const [hasStartedEditing, setHasStartedEditing] = useState(false);
   const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
 
@@ -74,6 +75,7 @@ export function useAnswerEditor({ id, submission }: Homework): AnswerEditor {
   });
 
   function findSubmitBlocker(): string | undefined {
+    if (hasFailedUploads) return translate('homework.files.uploadsFailed');
     if (hasPendingUploads) return translate('homework.files.waitForUploads');
     if (!answer.text.trim() && answer.files.length === 0) return translateError('submission_empty');
     return isTooLong ? translateError('text_too_long') : undefined;

@@ -47,9 +47,10 @@ export function StoredFile({ file, hasPreview = false, action }: StoredFileProps
     else openInAnotherApp(localUri);
   }
 
+  const openIcon = isImage ? 'expand-outline' : 'open-outline';
   const icon = (
     <View className="pr-1">
-      <Icon name={uri ? 'open-outline' : 'download-outline'} size={22} color="secondary" />
+      <Icon name={uri ? openIcon : 'download-outline'} size={22} color="secondary" />
     </View>
   );
   return (
@@ -63,6 +64,9 @@ export function StoredFile({ file, hasPreview = false, action }: StoredFileProps
           className="mb-1 mt-2 h-56 overflow-hidden rounded-xl bg-well active:opacity-80"
         >
           <Image source={uri} alt="" contentPosition="top" transition={150} style={{ flex: 1 }} />
+          <View className="absolute bottom-2 right-2 rounded-full bg-scrim p-2">
+            <Icon name="expand-outline" size={18} />
+          </View>
         </Pressable>
       )}
       <FileRow

@@ -115,3 +115,9 @@ export function useHasPendingUploads(homeworkId: string): boolean {
     uploads.some((upload) => upload.homeworkId === homeworkId),
   );
 }
+
+export function useHasFailedUploads(homeworkId: string): boolean {
+  return useUploadQueue(({ uploads }) =>
+    uploads.some((upload) => upload.homeworkId === homeworkId && upload.error),
+  );
+}

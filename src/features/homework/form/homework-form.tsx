@@ -22,7 +22,12 @@ import { goBack } from '@/lib/navigation';
 import { getServerNowMs, toDateKey } from '@/lib/time';
 
 import { AttachmentEditor } from '../files/attachment-editor';
-import { cancelUploads, enqueueUpload, useHasPendingUploads } from '../files/upload-queue';
+import {
+  cancelUploads,
+  enqueueUpload,
+  useHasFailedUploads,
+  useHasPendingUploads,
+} from '../files/upload-queue';
 import { type FileRef, type Homework, storeHomework } from '../queries';
 import { homeworkSchema, type HomeworkValues, toInput } from './form-values';
 import { LessonPicker } from './lesson-picker';
@@ -38,6 +43,7 @@ export function HomeworkForm({ id, defaultValues, saved }: HomeworkFormProps): R
   const t = useTranslation();
   const { files } = useAdapters();
   const hasPendingUploads = useHasPendingUploads(id);
+  const hasFailedUploads = useHasFailedUploads(id);
   const { control, handleSubmit, formState, getValues, setValue, trigger } = useForm({
     resolver: yupResolver(homeworkSchema),
     context: { savedDueAt: saved?.dueAt },
@@ -88,8 +94,10 @@ export function HomeworkForm({ id, defaultValues, saved }: HomeworkFormProps): R
       {hasPendingUploads && (
         <Banner
           icon="cloud-upload-outline"
-          tone="accent"
-          message={t('homework.files.waitForUploads')}
+          tone={hasFailedUploads ? 'error' : 'accent'}
+          message={t(
+            hasFailedUploads ? 'homework.files.uploadsFailed' : 'homework.files.waitForUploads',
+          )}
         />
       )}
       <SubmitButton

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { Chip } from '@/components/chip';
 import { IconTile } from '@/components/icon-tile';
+import { SummaryRow } from '@/components/summary-row';
 import { Text } from '@/components/text';
 import type { Schema } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
@@ -13,7 +14,6 @@ import { formatDeadline, formatSent, getAnswerStatus, STATUS_TONES } from '../fo
 import { GradeTile } from '../grade-tile';
 import type { HomeworkSummary } from '../queries';
 import { SubmissionProgress } from '../review/submission-progress';
-import { SummaryRow } from '../summary-row';
 
 export function HomeworkCard({ homework }: { homework: HomeworkSummary }): ReactNode {
   return (

@@ -13,6 +13,7 @@ import { FormTextField } from '@/components/form-text-field';
 import { OfflineBanner } from '@/components/offline-banner';
 import { showSnackbar } from '@/components/snackbar';
 import { SubmitButton } from '@/components/submit-button';
+import { SummaryRow } from '@/components/summary-row';
 import { useDiscardGuard } from '@/components/use-discard-guard';
 import { api } from '@/lib/api';
 import { translateError, useTranslation } from '@/lib/i18n';
@@ -24,7 +25,6 @@ import { formatSent } from '../format';
 import { longTextSchema, MAX_GRADE_LENGTH } from '../limits';
 import { refreshHomework, type Submission, useHomeworkStudents, useSubmission } from '../queries';
 import { QueryScreen } from '../query-screen';
-import { SummaryRow } from '../summary-row';
 
 const reviewSchema = object({
   grade: createTextSchema({ max: MAX_GRADE_LENGTH }, 'homework.review.gradeTooLong'),

@@ -11,6 +11,7 @@ import { Icon } from '@/components/icon';
 import { OfflineBanner } from '@/components/offline-banner';
 import { SectionHeader } from '@/components/section-header';
 import { SkeletonList } from '@/components/skeleton';
+import { SummaryRow } from '@/components/summary-row';
 import { usePullToRefresh } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 
@@ -18,7 +19,6 @@ import { Assignment } from '../assignment';
 import { formatSent } from '../format';
 import { GradeTile } from '../grade-tile';
 import { type Homework, type HomeworkStudent, useHomeworkStudents } from '../queries';
-import { SummaryRow } from '../summary-row';
 import { SubmissionProgress } from './submission-progress';
 
 const SECTION_KEYS = ['submitted', 'reviewed', 'missing'] as const;

@@ -50,8 +50,7 @@ export function BoardReplay({ strokes, positionSec, onSeek }: BoardReplayProps):
             <Button
               size="small"
               icon="play-skip-forward"
-              label={formatDuration(nextStrokeSec)}
-              accessibilityLabel={t('recordings.board.skipToDrawing', {
+              label={t('recordings.board.skipToDrawing', {
                 position: formatDuration(nextStrokeSec),
               })}
               onPress={() => onSeek(nextStrokeSec + SEEK_MARGIN_SEC)}

@@ -1,12 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable, View, type ViewStyle } from 'react-native';
 
+import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { OfflineBanner } from '@/components/offline-banner';
 import { Screen } from '@/components/screen';
 import { usePlayback, VideoSurface } from '@/components/video-player';
 import type { Schema } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
+import { boardColors } from '@/lib/theme';
 
 import { useRecordingBoard } from '../queries';
 import { BoardReplay } from './board-replay';
@@ -85,6 +87,11 @@ export function RecordingPlayer(props: RecordingPlayerProps): ReactNode {
         <View className={classes.videoColumn}>
           <View className={classes.video} style={getVideoStyle()}>
             <VideoSurface playback={playback} />
+            {hasFailed && (
+              <View className="absolute inset-0 items-center justify-center bg-sheet">
+                <Icon name="cloud-offline-outline" size={40} color="secondary" />
+              </View>
+            )}
             {!isPage && canAutoHide && (
               <Pressable
                 role="button"
@@ -125,10 +132,13 @@ export function RecordingPlayer(props: RecordingPlayerProps): ReactNode {
               onSeek={playback.seekTo}
             />
             {isPage && (
-              <View className="absolute right-1.5 top-1.5">
+              <View
+                className="absolute right-1.5 top-1.5 rounded-full"
+                style={{ backgroundColor: boardColors.control }}
+              >
                 <IconButton
                   icon={isBoardEnlarged ? 'chevron-down' : 'chevron-up'}
-                  variant="overlay"
+                  color="sheet"
                   accessibilityLabel={t(
                     isBoardEnlarged ? 'recordings.board.shrink' : 'recordings.board.enlarge',
                   )}

@@ -107,7 +107,7 @@ export const common = defineNamespace({
     class: 'Клас',
     chooseClass: 'Оберіть клас',
     searchClasses: 'Знайти клас',
-    noMatchingClasses: 'Класу з такою назвою немає',
+    noMatchingClasses: 'Такого класу немає',
     noClasses: 'У школі ще немає класів',
     studentCount: {
       one: '{{count}} учень',
@@ -184,7 +184,7 @@ export const common = defineNamespace({
     class: 'Класс',
     chooseClass: 'Выберите класс',
     searchClasses: 'Найти класс',
-    noMatchingClasses: 'Класса с таким названием нет',
+    noMatchingClasses: 'Такого класса нет',
     noClasses: 'В школе пока нет классов',
     studentCount: {
       one: '{{count}} ученик',

@@ -44,7 +44,7 @@ export const signIn = defineNamespace({
     },
   },
   ru: {
-    title: 'Добро пожаловать в Klasno',
+    title: 'Добро пожаловать!',
     subtitle: 'Войдите в свой школьный аккаунт.',
     email: 'Школьная почта',
     password: 'Пароль',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components/text';
+import { Text } from './text';
 
 interface SummaryRowProps {
   left?: ReactNode;
@@ -10,7 +10,7 @@ interface SummaryRowProps {
   right?: ReactNode;
 }
 
-/** The first line of a homework card or a student's card. A wide `right` wraps below the text. */
+/** The first line of a card. A wide `right` wraps below the text. */
 export function SummaryRow({ left, title, caption, right }: SummaryRowProps): ReactNode {
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2">
