@@ -34,13 +34,18 @@ linters:
           deny:
             - { pkg: github.com/zishang520/socket.io/servers, desc: Socket.IO belongs in realtime }
         socket-io-client:
-          files: ['**/server/**', '!$test', '!**/internal/*test/**']
+          files:
+            - '**/server/*.go'
+            - '**/server/{cmd,internal,migrations}/**'
+            - '!$test'
+            - '!**/internal/*test/**'
           deny:
             - pkg: github.com/zishang520/socket.io/clients
               desc: importing the client makes a program ignore SIGINT and SIGTERM
         livekit:
           files:
-            - '**/server/**'
+            - '**/server/*.go'
+            - '**/server/{cmd,internal,migrations}/**'
             - '!$test'
             - '!**/internal/*test/**'
             - '!**/internal/media/**'
