@@ -122,6 +122,18 @@ func TestErasureSendsConnectedParticipantsASnapshotWithoutTheStudent(t *testing.
 	h.requireNoTraceInSnapshot(receiveLatest[api.RoomSnapshot](f.clients[0], "room:snapshot"), erased)
 }
 
+func TestErasureRemovesAStudentWhoNeverJoinedFromTheHostsExpectedAttendees(t *testing.T) {
+	h := startSchool(t)
+	f := h.createLesson(1)
+	f.teacher.post(f.path+"/open", nil).requireOK()
+	host := f.teacher.join(f.ID)
+
+	h.erase(f.students[0])
+	h.runJob("sweep-rooms")
+
+	require.Empty(t, receiveLatest[api.RoomSnapshot](host, "room:snapshot").ExpectedAttendees)
+}
+
 func TestUnenrolledStudentStaysListedAsLeft(t *testing.T) {
 	h := startHarness(t)
 	f := h.startLesson(1)

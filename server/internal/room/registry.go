@@ -169,7 +169,10 @@ func (g *Registry) getOrAddRoom(roomID uuid.UUID) *Room {
 	g.mutex.Lock()
 	defer g.mutex.Unlock()
 	if g.rooms[roomID] == nil {
-		g.rooms[roomID] = &Room{ID: roomID, db: g.db, clock: g.clock, events: g.events, readCache: map[string]any{}}
+		g.rooms[roomID] = &Room{
+			ID: roomID, db: g.db, clock: g.clock, events: g.events,
+			readCache: map[string]any{}, listedStudentIDs: map[uuid.UUID]bool{},
+		}
 		metrics.RoomCount.Set(float64(len(g.rooms)))
 	}
 	return g.rooms[roomID]

@@ -42,6 +42,8 @@ type Room struct {
 	db            *gorm.DB
 	clock         clockwork.Clock
 	events        event.Publisher
+	// listedStudentIDs holds the students whose name a snapshot may have carried, as an attendee or a participant.
+	listedStudentIDs map[uuid.UUID]bool
 }
 
 // RequireOpen returns room_ended once the room is closed.
@@ -52,10 +54,16 @@ func (r *Room) RequireOpen() error {
 	return nil
 }
 
-// UpdateMeeting replaces Meeting, unless the room already holds a later read.
+// UpdateMeeting replaces Meeting, unless the room already holds that read or a later one.
 func (r *Room) UpdateMeeting(meeting Meeting) {
-	if meeting.ReadSequence >= r.Meeting.ReadSequence {
-		r.Meeting = meeting
+	if meeting.ReadSequence <= r.Meeting.ReadSequence {
+		return
+	}
+	r.Meeting = meeting
+	if meeting.Kind == api.RoomKindLesson {
+		for _, attendee := range meeting.Attendees {
+			r.listedStudentIDs[attendee.ID] = true
+		}
 	}
 }
 

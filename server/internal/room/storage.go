@@ -48,6 +48,9 @@ func (r *Room) load(ctx context.Context) error {
 	}
 	for _, participant := range r.Participants {
 		participant.DisconnectedAt = r.clock.Now()
+		if participant.Role == api.ParticipantRoleStudent {
+			r.listedStudentIDs[participant.ID] = true
+		}
 	}
 	if row.ClosedAt != nil {
 		r.Close()
