@@ -13,7 +13,7 @@ var (
 		RU: "%s приглашает вас на видеоконсультацию в приложении Klasno. Аккаунт не нужен: откройте ссылку на телефоне и введите своё имя.",
 		EN: "%s invites you to a video consultation in the Klasno app. No account is needed: open the link on your phone and enter your name.",
 	}
-	invitationAction = i18n.Text{UK: "Приєднатися до консультації", RU: "Присоединиться к консультации", EN: "Join the consultation"}
+	invitationAction = i18n.Text{UK: "Приєднатися", RU: "Присоединиться", EN: "Join the consultation"}
 	invitationNote   = i18n.Text{
 		UK: "Вхід відкриється за 30 хвилин до початку. Це посилання лише для вас, тому не пересилайте його.",
 		RU: "Вход откроется за 30 минут до начала. Эта ссылка только для вас, поэтому не пересылайте её.",
