@@ -29,7 +29,14 @@ func isSameClass(a, b string) bool {
 	return getClassKey(a) == getClassKey(b)
 }
 
-// getHomoglyphKey is equal for names that look the same in Latin and in Cyrillic letters.
-func getHomoglyphKey(name string) string {
-	return cyrillicToLatinHomoglyphs.Replace(getClassKey(name))
+// getSimilarityKey is equal for names that differ only in quotation marks, or in Latin and Cyrillic
+// letters that look the same.
+func getSimilarityKey(name string) string {
+	unquotedName := strings.Map(func(character rune) rune {
+		if unicode.Is(unicode.Quotation_Mark, character) {
+			return -1
+		}
+		return character
+	}, name)
+	return cyrillicToLatinHomoglyphs.Replace(getClassKey(unquotedName))
 }

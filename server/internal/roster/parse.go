@@ -19,6 +19,9 @@ const (
 	maxNameLength      = 100
 	maxClassNameLength = 60
 	classSeparators    = ",;|\n"
+	// Excel's plain "CSV" format writes "?" for each letter that the system's code page lacks. The
+	// result is valid UTF-8, in which the classes 7-А and 7-Б are both "7-?".
+	replacementCharacters = "?\uFFFD"
 )
 
 var (
@@ -36,6 +39,8 @@ var (
 	}
 	// A cost above 15 would take seconds of CPU for each sign-in attempt.
 	bcryptHashPattern = regexp.MustCompile(`^\$2[aby]\$(0[4-9]|1[0-5])\$[./A-Za-z0-9]{53}$`)
+	// Matches #N/A, #REF!, #DIV/0! and their translations, such as #Н/Д and #ССЫЛКА!.
+	formulaErrorPattern = regexp.MustCompile(`^#(N/A|Н/Д|[\p{Lu}/0]+!)$`)
 )
 
 // Roster is a parsed file, with one entry per email address.
@@ -146,8 +151,11 @@ func (p rowParser) parseEmail(column string) string {
 func (p rowParser) checkName(column, name string, maxLength int) string {
 	if length := utf8.RuneCountInString(name); length > maxLength {
 		p.problems.add(p.row.number, column, "the name has %d characters and the limit is %d", length, maxLength)
-	} else if strings.ContainsRune(name, utf8.RuneError) {
-		p.problems.add(p.row.number, column, "%q has letters lost in an encoding conversion; retype it", name)
+	} else if strings.ContainsAny(name, replacementCharacters) {
+		p.problems.add(p.row.number, column,
+			`%q has letters lost in an encoding conversion; retype it, or save the original as "CSV UTF-8"`, name)
+	} else if formulaErrorPattern.MatchString(name) {
+		p.problems.add(p.row.number, column, "%q is a spreadsheet's formula error; correct the cell", name)
 	}
 	return name
 }

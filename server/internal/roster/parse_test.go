@@ -123,6 +123,10 @@ func TestParseNamesTheCauseOfARefusal(t *testing.T) {
 		"unclosed quote":     {"email,name,role\na@school.example,\"A,student\nb@school.example,B,student", "row 2: extraneous or missing \""},
 		"Cyrillic in email":  {"email,name,role\nоlena@school.example,A,teacher", `non-Latin character "о"`},
 		"conflicting rows":   {cleanRoster + "MARIA@school.example,Мар’яна Гайдай,student,8-А", "row 3, column classes: row 2 has the same email"},
+		"lost name letters":  {"email,name,role\na@school.example,????? ??????,teacher", `column name: "????? ??????" has letters lost`},
+		"lost class letter":  {"email,name,role,classes\na@school.example,A,student,7-?", `column classes: "7-?" has letters lost`},
+		"failed lookup":      {"email,name,role,classes\na@school.example,A,student,#N/A", `column classes: "#N/A" is a spreadsheet's formula error`},
+		"broken reference":   {"email,name,role\na@school.example,#ССЫЛКА!,teacher", `column name: "#ССЫЛКА!" is a spreadsheet's formula error`},
 		"long name":          {"email,name,role\na@school.example," + strings.Repeat("я", 101) + ",teacher", "101 characters and the limit is 100"},
 	} {
 		t.Run(name, func(t *testing.T) {

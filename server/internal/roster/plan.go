@@ -37,10 +37,10 @@ type planner struct {
 	defaultLocale api.Locale
 	problems      problemList
 
-	accountsByEmail    map[string]user.RosterAccount
-	classesByKey       map[string]user.Class
-	classesByHomoglyph map[string]user.Class
-	classIDsByUserID   map[uuid.UUID][]uuid.UUID
+	accountsByEmail     map[string]user.RosterAccount
+	classesByKey        map[string]user.Class
+	classesBySimilarity map[string]user.Class
+	classIDsByUserID    map[uuid.UUID][]uuid.UUID
 }
 
 // planImport compares roster with state. It returns an *InvalidError if they cannot be reconciled.
@@ -63,13 +63,13 @@ func planImport(roster Roster, state schoolState, defaultLocale api.Locale) (imp
 
 func newPlanner(roster Roster, state schoolState, defaultLocale api.Locale) *planner {
 	p := &planner{
-		roster:             roster,
-		state:              state,
-		defaultLocale:      defaultLocale,
-		accountsByEmail:    map[string]user.RosterAccount{},
-		classesByKey:       map[string]user.Class{},
-		classesByHomoglyph: map[string]user.Class{},
-		classIDsByUserID:   map[uuid.UUID][]uuid.UUID{},
+		roster:              roster,
+		state:               state,
+		defaultLocale:       defaultLocale,
+		accountsByEmail:     map[string]user.RosterAccount{},
+		classesByKey:        map[string]user.Class{},
+		classesBySimilarity: map[string]user.Class{},
+		classIDsByUserID:    map[uuid.UUID][]uuid.UUID{},
 	}
 	for _, account := range state.accounts {
 		p.accountsByEmail[account.Email] = account
@@ -174,10 +174,10 @@ func (p *planner) resolveClass(row int, name string) user.Class {
 	if class, exists := p.classesByKey[getClassKey(name)]; exists {
 		return class
 	}
-	if other, exists := p.classesByHomoglyph[getHomoglyphKey(name)]; exists {
+	if other, exists := p.classesBySimilarity[getSimilarityKey(name)]; exists {
 		p.problems.add(row, columnClasses,
-			"class %q is ambiguous: it looks like %q, but one has a Latin letter where the other has a Cyrillic one; "+
-				"use one spelling", name, other.Name)
+			"class %q is ambiguous: it looks like %q, but one has a Latin letter where the other has a Cyrillic one, "+
+				"or other quotation marks; use one spelling", name, other.Name)
 		return other
 	}
 	class := user.Class{ID: uuid.New(), Name: name}
@@ -189,7 +189,7 @@ func (p *planner) resolveClass(row int, name string) user.Class {
 
 func (p *planner) indexClass(class user.Class) {
 	p.classesByKey[getClassKey(class.Name)] = class
-	p.classesByHomoglyph[getHomoglyphKey(class.Name)] = class
+	p.classesBySimilarity[getSimilarityKey(class.Name)] = class
 }
 
 // checkFormerMentors refuses a role change that would leave students with a mentor who is not one.
