@@ -3,6 +3,7 @@ package main
 import (
 	"bytes"
 	_ "embed"
+	"encoding/base64"
 	"fmt"
 	"html/template"
 	"log"
@@ -52,7 +53,17 @@ func (i inbox) readNewestMessages() ([]*email.Email, error) {
 		if err != nil {
 			return nil, fmt.Errorf("parse %s: %w", path, err)
 		}
+		embedInlineImages(message)
 		messages = append(messages, message)
 	}
 	return messages, nil
+}
+
+// embedInlineImages replaces the cid: URLs of the HTML part, which a browser cannot load, with data
+// URLs. The server uses an image's file name as its content ID.
+func embedInlineImages(message *email.Email) {
+	for _, attachment := range message.Attachments {
+		dataURL := "data:" + attachment.ContentType + ";base64," + base64.StdEncoding.EncodeToString(attachment.Content)
+		message.HTML = bytes.ReplaceAll(message.HTML, []byte("cid:"+attachment.Filename), []byte(dataURL))
+	}
 }
