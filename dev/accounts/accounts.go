@@ -31,8 +31,8 @@ var (
 var (
 	EnglishTeacher   = newAccount("savchenko", "Наталія Савченко", 1)
 	HistoryTeacher   = newAccount("melnyk", "Андрій Мельник", 6)
-	BiologyTeacher   = newAccount("lytvyn", "Оксана Литвин", 1)
-	UkrainianTeacher = newAccount("kravets", "Тетяна Кравець", 1)
+	BiologyTeacher   = newAccount("lytvyn", "Оксана Литвин", 5)
+	UkrainianTeacher = newAccount("kravets", "Тетяна Кравець", 3)
 
 	SimulatedTeachers = []Account{EnglishTeacher, HistoryTeacher, BiologyTeacher, UkrainianTeacher}
 )
