@@ -5,7 +5,12 @@ import { Client, escapeIdentifier } from 'pg';
 /** Returns DATABASE_URL, or else `klasno_dev` on localhost with the role that psql would use. */
 export function getDevDatabaseUrl(): string {
   const role = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
-  return process.env.DATABASE_URL ?? `postgres://${role}@127.0.0.1:5432/klasno_dev?sslmode=disable`;
+  const defaultUrl = `postgres://${role}@127.0.0.1:5432/klasno_dev?sslmode=disable`;
+  const databaseUrl = process.env.DATABASE_URL || defaultUrl;
+  if (!URL.canParse(databaseUrl)) {
+    throw new Error(`DATABASE_URL is not a URL such as ${defaultUrl}`);
+  }
+  return databaseUrl;
 }
 
 function getDatabaseName(databaseUrl: string): string {
@@ -33,7 +38,7 @@ async function runMaintenanceQuery(
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException;
     throw new Error(
-      `cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${message || code}); start it, or set DATABASE_URL`,
+      `cannot connect to PostgreSQL at ${client.host}:${client.port} (${message || code}); start it, or set DATABASE_URL`,
     );
   }
   try {
