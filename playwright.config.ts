@@ -14,6 +14,9 @@ export default defineConfig({
   reporter: 'list',
   use: {
     launchOptions: chromiumLaunchOptions,
+    // Without this permission, ICE candidates have mDNS host names, and the media server would send
+    // multicast queries to the network.
+    permissions: ['microphone'],
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

@@ -13,6 +13,7 @@ function findChromium(): string | undefined {
   return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
 }
 
+// Pass no --disable-features here: it would replace Playwright's own list.
 export const chromiumLaunchOptions: LaunchOptions = {
   executablePath: findChromium(),
   args: [
@@ -20,9 +21,5 @@ export const chromiumLaunchOptions: LaunchOptions = {
     '--use-fake-ui-for-media-stream',
     '--autoplay-policy=no-user-gesture-required',
     '--allow-loopback-in-peer-connection',
-    '--enable-unsafe-swiftshader',
-    '--disable-background-networking',
-    // With mDNS host names, the media server would send multicast queries to the network.
-    '--disable-features=WebRtcHideLocalIpsWithMdns',
   ],
 };
