@@ -139,7 +139,7 @@ test('weekly lesson', async ({ school, openClient }) => {
 test('mentor schedule', async ({ school, openClient }) => {
   const mentor = await school.createUser({ role: 'mentor' });
   const client = await openClient(mentor);
-  await expect(client.page.getByText('No lessons scheduled')).toBeVisible();
+  await expect(client.page.getByText('No consultations scheduled')).toBeVisible();
   await client.capture('mentor-empty');
 
   const { guestEmail } = await createConsultation(school, mentor, 10);

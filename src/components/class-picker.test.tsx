@@ -25,6 +25,16 @@ it('finds a class beyond the first page by its name', async () => {
   expect(onChange).toHaveBeenCalledWith('unlisted');
 });
 
+it('offers the search for a single page that does not fit on screen', async () => {
+  const classes = Array.from({ length: 9 }, (_, index) => ({ ...listedClass, id: `${index}` }));
+  fakeServer.onRequest('GET /classes', () => ({ classes, hasMore: false }));
+  renderWithProviders(<ClassPicker onChange={jest.fn()} />);
+
+  fireEvent.press(screen.getByText('Choose a class'));
+
+  expect(await screen.findByLabelText('Find a class')).toBeOnTheScreen();
+});
+
 it('names a selected class that is beyond the first page', async () => {
   fakeServer.onRequest('GET /classes', () => ({
     classes: [listedClass],

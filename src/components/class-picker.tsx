@@ -11,6 +11,8 @@ import { SkeletonList } from './skeleton';
 import { TextField } from './text-field';
 
 const MAX_SEARCH_LENGTH = 200;
+/** A shorter list fits on one screen and needs no search. */
+const MIN_SEARCHABLE_CLASS_COUNT = 9;
 
 interface ClassPickerProps {
   value?: string;
@@ -30,12 +32,13 @@ export function ClassPicker({ value, ...props }: ClassPickerProps): ReactNode {
     placeholderData: keepPreviousData,
     meta: { persist: !search },
   });
-  const isSearchable = search !== null || query.data?.hasMore;
   const options = (query.data?.classes ?? []).map(({ id, name, studentCount }) => ({
     value: id,
     label: name,
     description: t('common.studentCount', { count: studentCount }),
   }));
+  const isSearchable =
+    search !== null || query.data?.hasMore || options.length >= MIN_SEARCHABLE_CLASS_COUNT;
 
   function renderFallback(): ReactNode {
     if (query.data) {

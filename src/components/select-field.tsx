@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { PickerField } from './field';
 import { Icon, type IconName } from './icon';
-import { ROW_CLASS, RowGroup, RowLabel } from './list-row';
+import { ROW_CLASS, RowGroup } from './list-row';
 import { Sheet } from './sheet';
+import { Text } from './text';
 
 interface SelectFieldProps<Value> {
   label: string;
@@ -57,8 +58,15 @@ export function SelectField<Value extends string | number>({
                   onChange(option.value);
                 }}
               >
-                <RowLabel label={option.label} description={option.description} />
-                {option.value === value && <Icon name="checkmark" size={22} color="accent" />}
+                <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+                  <Text className="shrink">{option.label}</Text>
+                  {option.description ? (
+                    <Text variant="secondary">{option.description}</Text>
+                  ) : null}
+                </View>
+                <View className="w-[22px]">
+                  {option.value === value && <Icon name="checkmark" size={22} color="accent" />}
+                </View>
               </Pressable>
             ))}
           </RowGroup>

@@ -31,7 +31,7 @@ export function SchedulePlaceholder({
     return (
       <EmptyState
         icon="calendar-clear-outline"
-        title={t('schedule.emptyTitle')}
+        title={t(role === 'mentor' ? 'schedule.emptyMentorTitle' : 'schedule.emptyTitle')}
         message={t(emptyMessageKeys[role])}
       />
     );

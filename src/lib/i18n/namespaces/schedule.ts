@@ -3,6 +3,7 @@ import { defineNamespace } from '../define-namespace';
 export const schedule = defineNamespace({
   en: {
     emptyTitle: 'No lessons scheduled',
+    emptyMentorTitle: 'No consultations scheduled',
     emptyStudent: 'New lessons appear here as soon as your teacher adds them.',
     emptyTeacher: 'Tap Create to add a lesson or invite a guest to a consultation.',
     emptyMentor: 'Tap Create to invite a guest to a consultation.',
@@ -87,6 +88,7 @@ export const schedule = defineNamespace({
   },
   uk: {
     emptyTitle: 'Уроків не заплановано',
+    emptyMentorTitle: 'Консультацій не заплановано',
     emptyStudent: 'Нові уроки з’являться тут, щойно вчитель їх додасть.',
     emptyTeacher: 'Натисніть «Створити», щоб додати урок або запросити гостя на консультацію.',
     emptyMentor: 'Натисніть «Створити», щоб запросити гостя на консультацію.',
@@ -175,6 +177,7 @@ export const schedule = defineNamespace({
   },
   ru: {
     emptyTitle: 'Уроков не запланировано',
+    emptyMentorTitle: 'Консультаций не запланировано',
     emptyStudent: 'Новые уроки появятся здесь, как только учитель их добавит.',
     emptyTeacher: 'Нажмите «Создать», чтобы добавить урок или пригласить гостя на консультацию.',
     emptyMentor: 'Нажмите «Создать», чтобы пригласить гостя на консультацию.',
