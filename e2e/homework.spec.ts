@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, test } from './harness';
 import type { Schema } from './harness/schema';
+import { chooseClass } from './support/class-picker';
 import {
   assignHomework,
   buildFile,
@@ -58,8 +59,7 @@ test('a student downloads the attachment of new homework under its Cyrillic name
 
   await teacherPage.getByRole('button', { name: 'Assign', exact: true }).click();
   await teacherPage.getByRole('textbox', { name: 'Title' }).fill('Reading');
-  await teacherPage.getByRole('button', { name: /^Class/ }).click();
-  await teacherPage.getByRole('radio', { name: className }).click();
+  await chooseClass(teacherPage, className);
   await pickFiles(teacherPage, [expected]);
   await expect(teacherPage.getByRole('button', { name: `Open ${expected.name}` })).toBeVisible();
   await teacherPage.getByRole('button', { name: 'Assign to the class' }).click();

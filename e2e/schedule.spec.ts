@@ -1,4 +1,5 @@
 import { expect, test } from './harness';
+import { chooseClass } from './support/class-picker';
 
 test('a student signs in, lands on Schedule and signs out', async ({ school, openClient }) => {
   const { students, lesson } = await school.createClassroom({ studentCount: 1 });
@@ -34,8 +35,7 @@ test('a student sees the teacher create, edit and cancel a weekly lesson', async
   await page.getByRole('button', { name: 'Create' }).click();
   await page.getByRole('button', { name: 'New lesson' }).click();
   await page.getByLabel('Title').fill('Fractions');
-  await page.getByRole('button', { name: 'Class:' }).click();
-  await page.getByRole('radio', { name: schoolClass.name }).click();
+  await chooseClass(page, schoolClass.name);
   await page.getByRole('switch', { name: 'Repeat every week' }).click();
   await page.getByRole('button', { name: 'Create lesson' }).click();
   await expect(studentPage.getByText('Fractions')).toBeVisible();
