@@ -34,11 +34,12 @@ export function SelectField<Value extends string | number>({
   ...fieldProps
 }: SelectFieldProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = options.find((option) => option.value === value);
   return (
     <>
       <PickerField
         {...fieldProps}
-        valueLabel={options.find((option) => option.value === value)?.label ?? valueLabel}
+        valueLabel={selectedOption?.label ?? valueLabel}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={fieldProps.label}>
@@ -64,9 +65,11 @@ export function SelectField<Value extends string | number>({
                     <Text variant="secondary">{option.description}</Text>
                   ) : null}
                 </View>
-                <View className="w-[22px]">
-                  {option.value === value && <Icon name="checkmark" size={22} color="accent" />}
-                </View>
+                {selectedOption && (
+                  <View className="w-[22px]">
+                    {option.value === value && <Icon name="checkmark" size={22} color="accent" />}
+                  </View>
+                )}
               </Pressable>
             ))}
           </RowGroup>

@@ -20,7 +20,15 @@ export function MentorThreadScreen(): ReactNode {
 
   function renderBody(): ReactNode {
     if (thread) return <Conversation thread={thread} />;
-    if (threads) return <EmptyState icon="lock-closed-outline" title={t('mentorChat.closed')} />;
+    if (threads) {
+      return (
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t('mentorChat.closed')}
+          message={t('mentorChat.closedMessage')}
+        />
+      );
+    }
     if (error) return <ErrorState error={error} onRetry={refetch} />;
     return <ConversationSkeleton />;
   }

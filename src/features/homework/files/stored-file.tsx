@@ -75,7 +75,7 @@ export function StoredFile({ file, hasPreview = false, action }: StoredFileProps
         progress={progress}
         errorMessage={error ? translateError(error) : undefined}
         onPress={openFile}
-        accessory={action ? undefined : icon}
+        accessory={action || isPreviewed ? undefined : icon}
       >
         {action}
       </FileRow>

@@ -15,6 +15,7 @@ export const mentorChat = defineNamespace({
     search: 'Find a student',
     noMatches: 'No student with this name',
     closed: 'This chat is closed',
+    closedMessage: 'The student has another mentor now, or has left the school.',
     empty: {
       student: {
         title: 'You have no mentor yet',
@@ -50,6 +51,7 @@ export const mentorChat = defineNamespace({
     search: 'Знайти учня',
     noMatches: 'Нікого з таким ім’ям не знайдено',
     closed: 'Цей чат закрито',
+    closedMessage: 'Учень тепер має іншого ментора або вже не навчається у школі.',
     empty: {
       student: {
         title: 'У вас ще немає ментора',
@@ -85,6 +87,7 @@ export const mentorChat = defineNamespace({
     search: 'Найти ученика',
     noMatches: 'Никого с таким именем не нашлось',
     closed: 'Этот чат закрыт',
+    closedMessage: 'У ученика теперь другой ментор, или он больше не учится в школе.',
     empty: {
       student: {
         title: 'У вас пока нет ментора',
