@@ -97,3 +97,67 @@ test('a guest who leaves the call can enter again from the invitation', async ({
 
   await guest.waitForRoom();
 });
+
+test.describe('after the app is force-closed', () => {
+  test('a guest returns to the call as the same participant', async ({
+    school,
+    openClient,
+    mailbox,
+  }) => {
+    const mentor = await school.createUser({ role: 'mentor' });
+    const { id, guestEmail } = await createConsultation(school, mentor, 0);
+    const link = await readInvitationLink(mailbox, guestEmail);
+    const guest = await openClient(null, { path: link.pathname });
+    await enterAsGuest(guest, 'Test Guest');
+    await school.request(mentor, 'POST', `/consultations/${id}/open`);
+    await guest.waitForRoom();
+    const listSessions = () =>
+      school.query('SELECT id FROM guest_sessions WHERE room_id = $1', [id]);
+    const expected = await listSessions();
+
+    await guest.relaunch();
+    await guest.page.getByTestId('lobby-join').click();
+
+    await guest.waitForRoom();
+    expect(await listSessions()).toEqual(expected);
+  });
+
+  test('a guest who has left the Lobby starts on Sign-in', async ({
+    school,
+    openClient,
+    mailbox,
+  }) => {
+    const mentor = await school.createUser({ role: 'mentor' });
+    const { guestEmail } = await createConsultation(school, mentor, 0);
+    const link = await readInvitationLink(mailbox, guestEmail);
+    const guest = await openClient(null, { path: link.pathname });
+    await enterAsGuest(guest, 'Test Guest');
+    await guest.page.getByRole('button', { name: 'Back', exact: true }).click();
+    await expect(guest.page.getByLabel('Your name')).toBeVisible();
+
+    await guest.relaunch();
+
+    await guest.page.getByRole('button', { name: 'I have an invitation link' }).click();
+    await expect(guest.page.getByLabel('Link from the email')).toBeVisible();
+  });
+
+  test('a guest whose link was used elsewhere can redeem it again', async ({
+    school,
+    openClient,
+    mailbox,
+  }) => {
+    const mentor = await school.createUser({ role: 'mentor' });
+    const { id, guestEmail } = await createConsultation(school, mentor, 0);
+    const link = await readInvitationLink(mailbox, guestEmail);
+    const guest = await openClient(null, { path: link.pathname });
+    await enterAsGuest(guest, 'Test Guest');
+    await school.query('UPDATE guest_sessions SET id = gen_random_uuid() WHERE room_id = $1', [id]);
+
+    const refusal = guest.context.waitForEvent('response', (response) => response.status() === 401);
+    await guest.relaunch();
+    await refusal;
+    await guest.page.getByRole('button', { name: 'Continue' }).click();
+
+    await expect(guest.page.getByTestId('lobby-waiting')).toBeVisible();
+  });
+});

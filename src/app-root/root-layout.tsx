@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import { useGuestReplacedNotice } from '@/features/consultation/guest-replaced-notice';
+import { useSavedInvitationRedirect } from '@/features/consultation/use-saved-invitation-redirect';
 import { useSession } from '@/lib/session';
 import { colors } from '@/lib/theme';
 
@@ -22,6 +23,7 @@ export function RootLayout(): ReactNode {
   const isSignedIn = userId !== undefined;
   useSessionServices();
   useGuestReplacedNotice();
+  useSavedInvitationRedirect();
 
   return (
     <ThemeProvider value={navigationTheme}>

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
@@ -11,7 +11,12 @@ import { FormTextField } from '@/components/form-text-field';
 import { api, getErrorCode } from '@/lib/api';
 import { translateError, useTranslation } from '@/lib/i18n';
 import { useIsOnline } from '@/lib/network';
-import { startGuestSession, useSession } from '@/lib/session';
+import {
+  findSavedGuestSession,
+  saveInvitation,
+  startGuestSession,
+  useSession,
+} from '@/lib/session';
 import { createTextSchema } from '@/lib/validation';
 
 const nameSchema = object({
@@ -20,28 +25,38 @@ const nameSchema = object({
 
 interface GuestNameFormProps {
   token: string;
+  expiresAt: string;
   onLinkInvalid: () => void;
 }
 
-export function GuestNameForm({ token, onLinkInvalid }: GuestNameFormProps): ReactNode {
+/** Redeems the link. A session saved before a restart is resumed instead, with the same identity. */
+export function GuestNameForm({ token, expiresAt, onLinkInvalid }: GuestNameFormProps): ReactNode {
   const t = useTranslation();
   const isOnline = useIsOnline();
-  const guest = useSession((state) => state.guest);
+  const [guest, setGuest] = useState(() => findSavedGuestSession(token));
+  const isGuestActive = useSession((state) => state.guest === guest);
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(nameSchema),
-    defaultValues: { name: '' },
+    defaultValues: { name: guest?.displayName ?? '' },
   });
-  const { mutate, data, error, isPending } = useMutation({
+  const { mutate, error, isPending } = useMutation({
     mutationFn: (name: string) => api.post('/consultations/redeem', { body: { token, name } }),
-    onSuccess: startGuestSession,
+    onSuccess: async (session) => {
+      await saveInvitation({ token, expiresAt, guest: session });
+      setGuest(session);
+    },
     onError: (failure) => getErrorCode(failure) === 'link_invalid' && onLinkInvalid(),
   });
   const submitName = handleSubmit(({ name }) => mutate(name));
 
+  useEffect(() => {
+    if (guest) startGuestSession(guest);
+  }, [guest]);
+
   // The call route exists only with a session, so navigation waits for the render that has one.
   useEffect(() => {
-    if (guest && guest === data) router.push(`/call/${guest.consultationId}?kind=consultation`);
-  }, [guest, data]);
+    if (guest && isGuestActive) router.push(`/call/${guest.consultationId}?kind=consultation`);
+  }, [guest, isGuestActive]);
 
   return (
     <Card className="gap-4 p-4">

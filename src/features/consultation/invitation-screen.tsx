@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/avatar';
@@ -20,7 +20,12 @@ import { Text } from '@/components/text';
 import { api, getErrorCode, type Schema } from '@/lib/api';
 import { translateError, useTranslation } from '@/lib/i18n';
 import { returnHome } from '@/lib/navigation';
-import { endGuestSession } from '@/lib/session';
+import {
+  clearSavedInvitation,
+  endGuestSession,
+  findSavedGuestSession,
+  useSession,
+} from '@/lib/session';
 import { formatDayTime, useServerNowMs } from '@/lib/time';
 
 import { GuestNameForm } from './guest-name-form';
@@ -46,13 +51,18 @@ export function InvitationScreen(): ReactNode {
   // Coming back from the call ends the guest's session, and the link may have ended with the call.
   useFocusEffect(
     useCallback(() => {
-      endGuestSession();
+      if (useSession.getState().guest) endGuestSession();
       void refetch({ cancelRefetch: false });
     }, [refetch]),
   );
 
+  const isLinkInvalid = getErrorCode(error) === 'link_invalid';
+  useEffect(() => {
+    if (isLinkInvalid && findSavedGuestSession(token)) clearSavedInvitation();
+  }, [isLinkInvalid, token]);
+
   function renderContent(): ReactNode {
-    if (getErrorCode(error) === 'link_invalid') {
+    if (isLinkInvalid) {
       return (
         <EmptyState
           icon="unlink-outline"
@@ -71,7 +81,7 @@ export function InvitationScreen(): ReactNode {
         {nowMs < Date.parse(data.opensAt) ? (
           <EarlyNotice />
         ) : (
-          <GuestNameForm token={token} onLinkInvalid={refetch} />
+          <GuestNameForm token={token} expiresAt={data.expiresAt} onLinkInvalid={refetch} />
         )}
       </View>
     );
@@ -89,7 +99,10 @@ export function InvitationScreen(): ReactNode {
           />
         }
       />
-      <FormScrollView footer={<LanguagePicker />}>{renderContent()}</FormScrollView>
+      <FormScrollView>
+        {renderContent()}
+        <LanguagePicker />
+      </FormScrollView>
     </Screen>
   );
 }

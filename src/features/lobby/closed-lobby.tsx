@@ -25,8 +25,16 @@ export function ClosedLobby({ kind, reason }: { kind: CallKind; reason: ClosedRe
   const session = useMediaSession();
   const isGuest = useSession((state) => state.guest !== null);
 
-  useEffect(() => session.leave(), [session]);
+  // A guest's session is also refused after the link was used on another device. Only the
+  // invitation screen can tell whether the link itself is still valid.
+  const isGuestRefused = isGuest && reason === 'refused';
 
+  useEffect(() => session.leave(), [session]);
+  useEffect(() => {
+    if (isGuestRefused) returnHome();
+  }, [isGuestRefused]);
+
+  if (isGuestRefused) return null;
   return (
     <View className="flex-1 px-4 pb-4">
       <EmptyState

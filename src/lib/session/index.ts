@@ -1,6 +1,9 @@
 export * from './account';
 export {
+  clearSavedInvitation,
   endGuestSession,
+  findSavedGuestSession,
+  saveInvitation,
   startGuestSession,
   useCurrentUser,
   useSession,

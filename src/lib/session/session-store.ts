@@ -5,6 +5,7 @@ import type { SecureStorage } from '@/lib/adapters/storage';
 import type { Schema } from '@/lib/api/api-error';
 
 const STORAGE_KEY = 'session';
+const INVITATION_STORAGE_KEY = 'invitation';
 
 type User = Schema<'User'>;
 
@@ -15,10 +16,18 @@ export interface GuestSession {
   consultationId: string;
 }
 
+/** What a guest needs to return to their consultation after a restart of the app. */
+export interface SavedInvitation {
+  token: string;
+  expiresAt: string;
+  guest: GuestSession;
+}
+
 interface SessionState {
   user: User | null;
-  /** Kept in memory only, and used instead of the user's token while it is set. */
+  /** Used instead of the user's token while it is set. */
   guest: GuestSession | null;
+  savedInvitation: SavedInvitation | null;
   accessToken: string | null;
   refreshToken: string | null;
   /** Whether the server, rather than the user, ended the last session. */
@@ -27,22 +36,34 @@ interface SessionState {
 
 const signedOutState = { user: null, accessToken: null, refreshToken: null, hasExpired: false };
 
-export const useSession = create<SessionState>(() => ({ ...signedOutState, guest: null }));
+export const useSession = create<SessionState>(() => ({
+  ...signedOutState,
+  guest: null,
+  savedInvitation: null,
+}));
 
 let secureStorage: SecureStorage | undefined;
 
-/** Loads the stored session without a request, so the app starts offline. */
-export async function restoreSession(storage: SecureStorage): Promise<void> {
-  secureStorage = storage;
+async function readStoredValue<Value>(key: string): Promise<Value | null> {
   try {
-    const storedJson = await storage.getItem(STORAGE_KEY);
-    if (!storedJson) return;
-    const { user, refreshToken } = JSON.parse(storedJson) as Schema<'Session'>;
-    useSession.setState({ user, refreshToken });
+    const storedJson = await secureStorage?.getItem(key);
+    return storedJson ? (JSON.parse(storedJson) as Value) : null;
   } catch (error) {
     // The Keystore cannot decrypt an entry restored from another device's backup.
-    console.warn('The stored session is unreadable; starting signed out', error);
+    console.warn(`The stored ${key} is unreadable; starting without it`, error);
+    return null;
   }
+}
+
+/** Loads the stored session and invitation without a request, so the app starts offline. */
+export async function restoreSession(storage: SecureStorage): Promise<void> {
+  secureStorage = storage;
+  const [session, savedInvitation] = await Promise.all([
+    readStoredValue<Schema<'Session'>>(STORAGE_KEY),
+    readStoredValue<SavedInvitation>(INVITATION_STORAGE_KEY),
+  ]);
+  if (session) useSession.setState({ user: session.user, refreshToken: session.refreshToken });
+  useSession.setState({ savedInvitation });
 }
 
 /** Applies and stores new tokens, an updated user, or both. */
@@ -63,6 +84,29 @@ export function startGuestSession(guest: GuestSession): void {
 
 export function endGuestSession(): void {
   useSession.setState({ guest: null });
+  clearSavedInvitation();
+}
+
+/** A storage failure does not keep the guest out of the call: the emailed link still works. */
+export async function saveInvitation(savedInvitation: SavedInvitation): Promise<void> {
+  useSession.setState({ savedInvitation });
+  await secureStorage
+    ?.setItem(INVITATION_STORAGE_KEY, JSON.stringify(savedInvitation))
+    .catch((error: unknown) => console.warn('Storing the invitation failed', error));
+}
+
+export function clearSavedInvitation(): void {
+  if (!useSession.getState().savedInvitation) return;
+  useSession.setState({ savedInvitation: null });
+  secureStorage
+    ?.deleteItem(INVITATION_STORAGE_KEY)
+    .catch((error: unknown) => console.warn('Deleting the stored invitation failed', error));
+}
+
+/** Returns the session that this device got from `token` and has not ended, if there is one. */
+export function findSavedGuestSession(token: string): GuestSession | undefined {
+  const { savedInvitation } = useSession.getState();
+  return savedInvitation?.token === token ? savedInvitation.guest : undefined;
 }
 
 /** Returns the signed-in user. During sign-out, a screen keeps its user until it unmounts. */
