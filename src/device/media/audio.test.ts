@@ -11,6 +11,8 @@ import {
 import { Platform } from 'react-native';
 import notifee, { AndroidForegroundServiceType } from 'react-native-notify-kit';
 
+import { createMediaAdapters } from '.';
+
 const {
   FOREGROUND_SERVICE_TYPE_MEDIA_PLAYBACK: PLAYBACK,
   FOREGROUND_SERVICE_TYPE_MICROPHONE: MICROPHONE,
@@ -54,6 +56,14 @@ describe('the level meter', () => {
     expect(phone.meterFiles.size).toBe(1);
 
     await leaveCall(session);
+
+    expect(phone.meterFiles.size).toBe(0);
+  });
+
+  test('has the recording that a crash left deleted at the next launch', () => {
+    phone.meterFiles.add(`${phone.recordingDirectory}/recording.m4a`);
+
+    createMediaAdapters();
 
     expect(phone.meterFiles.size).toBe(0);
   });

@@ -9,7 +9,7 @@ import { setAudioRoute, startAudioSession, stopAudioSession } from './audio-sess
 import { registerCallService, startCallService, stopCallService } from './call-service';
 import { openCamera, openMicrophone } from './capture';
 import { getGalleryPictureUri, pickGalleryPicture } from './gallery';
-import { startLevelMeter } from './level-meter';
+import { deleteMeterRecordings, startLevelMeter } from './level-meter';
 import { getPermission, requestOptionalPermissions, requestPermission } from './permissions';
 import { VideoView } from './video-view';
 
@@ -18,6 +18,7 @@ export function createMediaAdapters(): MediaAdapters {
   registerGlobals({ autoConfigureAudioSession: false });
   setLogLevel(LogLevel.warn);
   registerCallService();
+  deleteMeterRecordings();
 
   return {
     getPermission,

@@ -1,10 +1,13 @@
 import { AudioModule, RecordingPresets, setAudioModeAsync } from 'expo-audio';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import type { LevelMeter } from '@/lib/adapters/media';
 
 const SAMPLE_INTERVAL_MS = 100;
+
+/** The cache subdirectory that expo-audio creates for each recorder. Only the meter records. */
+const RECORDING_DIRECTORY_NAME = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
 
 const PRESET = RecordingPresets.HIGH_QUALITY;
 
@@ -21,6 +24,16 @@ const RECORDING_OPTIONS = {
 function deleteFile(uri: string | null): void {
   const file = uri ? new File(uri) : null;
   if (file?.exists) file.delete();
+}
+
+/** Deletes the recordings of earlier runs, which ended before `stop` if the app was killed. */
+export function deleteMeterRecordings(): void {
+  try {
+    const directory = new Directory(Paths.cache, RECORDING_DIRECTORY_NAME);
+    if (directory.exists) directory.delete();
+  } catch (error) {
+    console.warn("Deleting the level meter's recordings failed", error);
+  }
 }
 
 /** expo-audio meters only while it records, so this records to a file that `stop` deletes. */

@@ -1,5 +1,11 @@
 // Importing this file replaces the native modules, so it must precede any import of the SDK.
-import { AppState, type AppStateStatus, NativeModules, PermissionsAndroid } from 'react-native';
+import {
+  AppState,
+  type AppStateStatus,
+  NativeModules,
+  PermissionsAndroid,
+  Platform,
+} from 'react-native';
 
 import { webRtc, webRtcMethods } from './fake-webrtc-module';
 
@@ -18,6 +24,7 @@ function createInitialState() {
     background: null as { mode: string; uri: string | null } | null,
     /** The last configuration of the audio session, in the platform's own terms. */
     audioConfiguration: {} as Record<string, any>,
+    recordingDirectory: `file:///cache/${Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio'}`,
     meterFiles: new Set<string>(),
     meterOptions: {} as Record<string, unknown>,
   };
@@ -98,7 +105,7 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: async () => undefined,
   AudioModule: {
     AudioRecorder: class {
-      uri = 'file:///cache/meter.m4a';
+      uri = `${mockPhone.recordingDirectory}/recording.m4a`;
       isRecording = false;
       prepareToRecordAsync = async () => mockPhone.meterFiles.add(this.uri);
       getStatus = () => ({ metering: -27 });
@@ -122,6 +129,11 @@ jest.mock('expo-audio', () => ({
 }));
 
 jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  Directory: function createDirectory(...segments: string[]) {
+    const exists = segments.join('/') === mockPhone.recordingDirectory;
+    return { exists, delete: () => mockPhone.meterFiles.clear() };
+  },
   File: function createFile(uri: string) {
     return { exists: true, delete: () => mockPhone.meterFiles.delete(uri) };
   },
