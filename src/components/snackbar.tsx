@@ -41,7 +41,7 @@ export function showError(error: unknown): void {
   showSnackbar(translateError(error));
 }
 
-function hideSnackbar(): void {
+export function hideSnackbar(): void {
   useSnackbarStore.setState({ isVisible: false });
 }
 

@@ -1,8 +1,10 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { cancelConfirmation } from '@/components/confirm-dialog';
 import { Screen } from '@/components/screen';
+import { hideSnackbar } from '@/components/snackbar';
 
 import { BoardShortcut } from './board';
 import { GroupsSheet, GroupsShortcuts } from './breakout';
@@ -74,11 +76,18 @@ function ControlBar(): ReactElement {
   );
 }
 
+/** A question or a message about the room has no meaning once the user is out of it. */
+function dismissOverlays(): void {
+  cancelConfirmation();
+  hideSnackbar();
+}
+
 export function LiveRoom({ onExit, ...reconnecting }: LiveRoomProps): ReactElement {
   const isFullScreen = useLayoutStore((state) => state.isFullScreen);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useBackButton(onExit);
   useMediaIssueSnackbar();
+  useEffect(() => dismissOverlays, []);
 
   return (
     <View className="flex-1" testID="room-screen">

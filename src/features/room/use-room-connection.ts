@@ -7,7 +7,6 @@ import { breakoutModule } from './breakout';
 import { chatModule } from './chat';
 import { createMediaModule } from './connection';
 import { handsModule } from './hands';
-import { guestModule } from './people';
 import { pollsModule } from './polls';
 import { openRoomConnection, type RoomConnectionOptions, type RoomModule } from './presence';
 import { reactionsModule } from './reactions';
@@ -19,7 +18,6 @@ const ROOM_MODULES: RoomModule[] = [
   reactionsModule,
   chatModule,
   breakoutModule,
-  guestModule,
   pollsModule,
   recordingModule,
   // A running video takes the stage from an open board, so it is applied later.

@@ -1,10 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
-import { showError } from '@/components/snackbar';
 import { getErrorCode } from '@/lib/api';
 import { getServerNowMs } from '@/lib/time';
 
-import { sendRoomCommand, usePresenceStore } from '../presence';
+import { sendRoomCommand, showRoomError, usePresenceStore } from '../presence';
 import {
   mergeMessages,
   removeUnsentMessage,
@@ -29,7 +28,7 @@ async function deliverMessage({ clientId, spaceId, text }: UnsentMessage): Promi
     // An earlier attempt was stored, and the host has deleted it since.
     if (getErrorCode(error) === 'not_found') return removeUnsentMessage(clientId);
     updateUnsentMessage(clientId, { status: 'failed' });
-    showError(error);
+    showRoomError(error);
   }
 }
 
@@ -69,7 +68,7 @@ export async function loadEarlierMessages(): Promise<void> {
     mergeMessages(page.messages);
     useChatStore.setState({ hasEarlier: page.hasEarlier });
   } catch (error) {
-    showError(error);
+    showRoomError(error);
   } finally {
     useChatStore.setState({ isLoadingEarlier: false });
   }

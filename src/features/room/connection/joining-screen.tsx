@@ -14,7 +14,7 @@ export function JoiningScreen({ onCancel }: { onCancel: () => void }): ReactElem
   const t = useTranslation();
   return (
     <Screen variant="flat">
-      <View className="flex-1 gap-2 p-3">
+      <View testID="room-joining" className="flex-1 gap-2 p-3">
         <View className="h-11 justify-center gap-2 pl-1">
           <Skeleton className="h-4 w-44 rounded-chip" />
           <Skeleton className="h-3 w-16 rounded-chip" />

@@ -2,10 +2,9 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { BackHandler, Pressable, View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { cancelConfirmation, confirmAction } from '@/components/confirm-dialog';
+import { confirmAction } from '@/components/confirm-dialog';
 import { Icon } from '@/components/icon';
 import { Sheet } from '@/components/sheet';
-import { showError } from '@/components/snackbar';
 import { Text } from '@/components/text';
 import { api } from '@/lib/api';
 import { translate, useTranslation } from '@/lib/i18n';
@@ -16,6 +15,7 @@ import {
   openPanel,
   selectIsHost,
   setFullScreen,
+  showRoomError,
   useIsPanelOpen,
   useLayoutStore,
   usePresenceStore,
@@ -52,9 +52,6 @@ export function useBackButton(onExit: () => void): void {
     });
     return () => subscription.remove();
   }, [onExit]);
-
-  // A question about the room has no meaning once the user is out of it.
-  useEffect(() => cancelConfirmation, []);
 }
 
 export function LeaveButton({ onExit }: LeaveProps): ReactElement {
@@ -94,7 +91,7 @@ export function EndRoomButton(): ReactElement {
       await api.post(kind === 'lesson' ? '/lessons/{id}/end' : '/consultations/{id}/end', { path });
       if (usePresenceStore.getState().roomId === path.id) exitRoom('ended');
     } catch (error) {
-      showError(error);
+      showRoomError(error);
       setIsEnding(false);
     }
   }

@@ -24,6 +24,12 @@ export async function sendRoomCommand<Name extends ClientEventName>(
   return sendCommand(name, { ...payload, roomId } as ClientEventPayload<Name>);
 }
 
+/** Shows `error` in the snackbar, unless the user is out of the room by the time that it arrives. */
+export function showRoomError(error: unknown): void {
+  const { hasSnapshot, exit } = usePresenceStore.getState();
+  if (hasSnapshot && !exit) showError(error);
+}
+
 /** Sends a command, shows a failure in the snackbar, and resolves to whether it succeeded. */
 export async function runRoomCommand<Name extends ClientEventName>(
   name: Name,
@@ -33,7 +39,7 @@ export async function runRoomCommand<Name extends ClientEventName>(
     await sendRoomCommand(name, payload);
     return true;
   } catch (error) {
-    showError(error);
+    showRoomError(error);
     return false;
   }
 }

@@ -5,12 +5,17 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { Sheet } from '@/components/sheet';
-import { showError } from '@/components/snackbar';
 import { TextField } from '@/components/text-field';
 import type { Schema } from '@/lib/api';
 import { translateError, useTranslation } from '@/lib/i18n';
 
-import { closePanel, sendRoomCommand, useIsPanelOpen, usePresenceStore } from '../presence';
+import {
+  closePanel,
+  sendRoomCommand,
+  showRoomError,
+  useIsPanelOpen,
+  usePresenceStore,
+} from '../presence';
 import { RecordingPicker } from './recording-picker';
 
 type VideoChoice = Pick<Schema<'VideoStartCommand'>, 'url' | 'recordingId'>;
@@ -70,7 +75,7 @@ export function SharedVideoSheet(): ReactElement {
               isBlank ? 'sharedVideo.picker.paste' : 'sharedVideo.picker.clear',
             )}
             onPress={() =>
-              isBlank ? void getStringAsync().then(changeUrl, showError) : changeUrl('')
+              isBlank ? void getStringAsync().then(changeUrl, showRoomError) : changeUrl('')
             }
           />
         }
@@ -84,7 +89,7 @@ export function SharedVideoSheet(): ReactElement {
       />
       {isLesson && (
         <RecordingPicker
-          onSelect={(recordingId) => void startVideo({ recordingId }).catch(showError)}
+          onSelect={(recordingId) => void startVideo({ recordingId }).catch(showRoomError)}
         />
       )}
     </Sheet>

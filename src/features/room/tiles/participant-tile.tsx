@@ -32,6 +32,8 @@ interface ParticipantTileProps extends TileFrame {
 const MIN_FULL_NAME_WIDTH = 250;
 /** A lower tile has less padding and no button, which would cover the face. */
 const MIN_REGULAR_HEIGHT = 115;
+/** On a narrower tile the button would cover the face, and touch the hand badge. */
+const MIN_FLIP_BUTTON_WIDTH = 150;
 
 function FlipCameraButton(): ReactElement {
   const t = useTranslation();
@@ -79,6 +81,7 @@ export const ParticipantTile = memo(function ParticipantTile({
 
   const isWide = frame.width >= MIN_FULL_NAME_WIDTH;
   const isCompact = frame.height < MIN_REGULAR_HEIGHT;
+  const canFitFlipButton = !isCompact && frame.width >= MIN_FLIP_BUTTON_WIDTH;
   const shownName = isWide || kind === 'consultation' ? name : shortName;
   const hasWeakConnection = !status && (quality === 'poor' || quality === 'lost');
   const description = [
@@ -102,7 +105,7 @@ export const ParticipantTile = memo(function ParticipantTile({
         <View className={`items-start ${isCompact ? 'flex-row-reverse' : 'flex-row'}`}>
           <Badge participantId={participantId} />
           <View className="flex-1" />
-          {isSelf && hasVideo && isVisible && !isCompact && <FlipCameraButton />}
+          {isSelf && hasVideo && isVisible && canFitFlipButton && <FlipCameraButton />}
         </View>
         <View
           accessible

@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ParticipantVideo } from '@/components/media/participant-video';
 import type { Schema } from '@/lib/api';
+import { ABSENT_PARTICIPANT } from '@/lib/media/participant-state';
 
 import {
   buildMessage,
@@ -91,6 +92,26 @@ it('adds the surname to the tiles of students with the same first name', async (
   await joinRoom({ participants: [TEACHER, SOFIA, MAKSYM, namesake] });
   expect(screen.getByText('Maksym Boiko')).toBeOnTheScreen();
   expect(screen.getByText('Maksym Hrytsenko')).toBeOnTheScreen();
+});
+
+describe('the flip button on the own tile', () => {
+  async function showOwnVideo(gridHeight: number) {
+    const { media } = await joinRoom();
+    const layout = { width: 360, height: gridHeight };
+    fireEvent(screen.getByTestId('tile-grid'), 'layout', { nativeEvent: { layout } });
+    const participants = { [SOFIA.id]: { ...ABSENT_PARTICIPANT, hasVideo: true } };
+    act(() => media.store.setState({ participants }));
+  }
+
+  it('is shown in the grid', async () => {
+    await showOwnVideo(480);
+    expect(screen.getByRole('button', { name: 'Switch camera' })).toBeOnTheScreen();
+  });
+
+  it('is left out of the strip of narrow tiles', async () => {
+    await showOwnVideo(180);
+    expect(screen.queryByRole('button', { name: 'Switch camera' })).toBeNull();
+  });
 });
 
 describe('a class of 30', () => {

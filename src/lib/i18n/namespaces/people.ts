@@ -6,7 +6,6 @@ export const people = defineNamespace({
     title: 'People · {{number}}',
     self: '{{name}} (you)',
     guest: 'Guest',
-    guestReplaced: '{{name}} opened the invitation link and replaced the previous guest.',
     present: {
       lesson: 'In the lesson',
       consultation: 'In the consultation',
@@ -40,7 +39,6 @@ export const people = defineNamespace({
     title: 'Учасники · {{number}}',
     self: '{{name}} (ви)',
     guest: 'Гість',
-    guestReplaced: 'Посилання відкрили ще раз: замість попереднього гостя тепер {{name}}.',
     present: {
       lesson: 'На уроці',
       consultation: 'На консультації',
@@ -74,7 +72,6 @@ export const people = defineNamespace({
     title: 'Участники · {{number}}',
     self: '{{name}} (вы)',
     guest: 'Гость',
-    guestReplaced: 'Ссылку открыли ещё раз: вместо прежнего гостя теперь {{name}}.',
     present: {
       lesson: 'На уроке',
       consultation: 'На консультации',
