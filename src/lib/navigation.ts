@@ -8,8 +8,10 @@ import { endGuestSession, useSession } from '@/lib/session';
  */
 export function returnHome(): void {
   const { user, guest } = useSession.getState();
-  if (guest && router.canGoBack()) router.back();
-  else router.dismissTo(user ? '/' : '/sign-in');
+  // The invitation screen ends the session. Ending it here would remove the call's route before the
+  // queued `back` runs, which would then pop the invitation too.
+  if (guest && router.canGoBack()) return router.back();
+  router.dismissTo(user ? '/' : '/sign-in');
   endGuestSession();
 }
 
