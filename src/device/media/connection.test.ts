@@ -3,7 +3,10 @@ import {
   buildModeration,
   buildSnapshot,
   fetchAccess,
+  joinCall,
+  leaveCall,
   startCall,
+  startLobby,
   waitUntilSending,
 } from './testing/test-call';
 
@@ -44,6 +47,28 @@ describe('the connection', () => {
     await waitUntil(() => expect(mediaServer.sockets).toHaveLength(2));
     await waitUntilSending();
     expect(mediaServer.getOpenSocket()?.token).toBe('token-of-main');
+  });
+
+  test('leaves no peer connection open after a refused attempt', async () => {
+    const session = await startLobby();
+    mediaServer.refusedTokens.add('token-of-main');
+    await joinCall(session);
+
+    await leaveCall(session);
+
+    await waitUntil(() => expect(webRtc.openPeerConnectionIds.size).toBe(0));
+  });
+
+  test('leaves no peer connection open when the user leaves before the join reply', async () => {
+    const session = await startLobby();
+    mediaServer.isSilent = true;
+    session.join(buildSnapshot());
+    await waitUntil(() => expect(mediaServer.getOpenSocket()).toBeDefined());
+    expect(webRtc.openPeerConnectionIds.size).toBe(1);
+
+    await leaveCall(session);
+
+    await waitUntil(() => expect(webRtc.openPeerConnectionIds.size).toBe(0));
   });
 
   test('is not retried after another device takes the identity', async () => {

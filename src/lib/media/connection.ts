@@ -45,9 +45,19 @@ export interface ConnectionOptions {
   onStatus(status: ConnectionStatus): void;
 }
 
+/**
+ * livekit-client does not close an engine that never got a join reply, so each refused or aborted
+ * attempt would leave a peer connection and an interval. It has no public API to close them.
+ */
+async function disconnectRoom(room: Room, firstEngine: Room['engine']): Promise<void> {
+  await room.disconnect(false);
+  firstEngine.cleanupLossyDataStats();
+  await firstEngine.cleanupPeerConnections();
+}
+
 /** Keeps one connection to the caller's current space until `close`. */
 export class Connection {
-  private current: { room: Room; detach(): void } | null = null;
+  private current: { room: Room; firstEngine: Room['engine']; detach(): void } | null = null;
   private access: MediaAccess | null = null;
   private status: ConnectionStatus = 'idle';
   private failureCount = 0;
@@ -105,9 +115,9 @@ export class Connection {
     if (previous) {
       previous.room.removeAllListeners();
       previous.detach();
-      previous.room
-        .disconnect(false)
-        .catch((error: unknown) => console.warn('Leaving the media room failed', error));
+      disconnectRoom(previous.room, previous.firstEngine).catch((error: unknown) =>
+        console.warn('Leaving the media room failed', error),
+      );
     }
     return ++this.generation;
   }
@@ -116,7 +126,8 @@ export class Connection {
     const generation = this.cancelPendingWork();
     const room = this.options.createRoom(ROOM_OPTIONS);
     this.attemptStartMs = Date.now();
-    this.current = { room, detach: this.options.attachRoom(room) };
+    // The room replaces its engine after a failed attempt.
+    this.current = { room, firstEngine: room.engine, detach: this.options.attachRoom(room) };
     room.on(RoomEvent.ConnectionStateChanged, (state) => this.handleState(state));
     room.on(RoomEvent.Disconnected, (reason) => this.handleDisconnect(reason));
 

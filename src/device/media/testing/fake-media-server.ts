@@ -70,6 +70,7 @@ class SignalSocket {
     if (this.readyState === SignalSocket.CLOSED) return;
     this.readyState = 1;
     this.onopen?.();
+    if (mediaServer.isSilent) return;
     const participant = { sid: 'PA_self', identity: 'self', permission: { canPublish: true } };
     const serverInfo = { version: '1.14.0', protocol: 17 };
     this.reply({ case: 'join', value: { participant, serverInfo, fastPublish: true } });
@@ -82,6 +83,8 @@ export const mediaServer = {
   sockets: [] as SignalSocket[],
   /** The tokens that it refuses, as a restarted server refuses those of its lost rooms. */
   refusedTokens: new Set<string | null>(),
+  /** Whether it accepts a socket without sending the join reply. */
+  isSilent: false,
 
   isAccepting: (socket: SignalSocket): boolean => !mediaServer.refusedTokens.has(socket.token),
 
@@ -112,6 +115,7 @@ export const mediaServer = {
 
   reset(): void {
     mediaServer.sockets = [];
+    mediaServer.isSilent = false;
     mediaServer.refusedTokens.clear();
     Object.assign(globalThis, { WebSocket: SignalSocket });
   },

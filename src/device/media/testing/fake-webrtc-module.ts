@@ -30,6 +30,7 @@ export const webRtc = {
   /** Whether the camera was ever enabled on a sender with no frame processor. */
   hasSentRawVideo: false,
   isAudioStalled: false,
+  openPeerConnectionIds: new Set<number>(),
 
   listOpenTracks: (): NativeTrack[] => webRtc.tracks.filter((track) => !track.isReleased),
 
@@ -39,6 +40,7 @@ export const webRtc = {
 
   reset(): void {
     Object.assign(webRtc, { tracks: [], hasSentRawVideo: false, isAudioStalled: false });
+    webRtc.openPeerConnectionIds.clear();
     senders = [];
   },
 };
@@ -82,7 +84,10 @@ export const webRtcMethods = {
     enqueue(() => updateTrack(id, { processors })),
   mediaStreamTrackRelease: (id: string) => enqueue(() => updateTrack(id, { isReleased: true })),
 
-  peerConnectionInit: () => true,
+  peerConnectionInit(_: object, pcId: number) {
+    webRtc.openPeerConnectionIds.add(pcId);
+    return true;
+  },
   createDataChannel: (peerConnectionId: number, label: string) => ({
     peerConnectionId,
     label,
@@ -118,6 +123,7 @@ export const webRtcMethods = {
     return describeSession(answer);
   },
   peerConnectionClose(pcId: number) {
+    webRtc.openPeerConnectionIds.delete(pcId);
     senders = senders.filter(({ peerConnectionId }) => peerConnectionId !== pcId);
   },
   peerConnectionGetStats: async () => '[]',
