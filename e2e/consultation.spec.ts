@@ -35,6 +35,7 @@ test('a guest follows the emailed link, waits in the Lobby and meets the host', 
   await guest.waitForRoom();
   await expect(host.page.getByTestId('room-screen').getByText('Test Guest')).toBeVisible();
   await guest.expectAudioFrom(1);
+  await host.expectAudioFrom(1);
   await host.expectVideoFrom(1);
 });
 

@@ -9,6 +9,8 @@ export interface CallDetails {
   /** Null for a consultation. */
   title: string | null;
   host: Schema<'Person'>;
+  /** A consultation's guest: their name once they have entered it, else their email. */
+  guestLabel?: string;
   startsAt: string;
   endsAt: string;
   /** The last moment at which the host can open the call. */
@@ -20,7 +22,8 @@ export interface CallDetails {
 export async function fetchCallDetails(kind: CallKind, id: string): Promise<CallDetails> {
   if (kind === 'consultation') {
     const consultation = await api.get('/consultations/{id}', { path: { id } });
-    return { ...consultation, kind, title: null, opensUntil: consultation.expiresAt };
+    const guestLabel = consultation.guestName ?? consultation.guestEmail;
+    return { ...consultation, kind, title: null, guestLabel, opensUntil: consultation.expiresAt };
   }
   const lesson = await api.get('/lessons/{id}', { path: { id } });
   return { ...lesson, kind, host: lesson.teacher, opensUntil: lesson.endsAt };

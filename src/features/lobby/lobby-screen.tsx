@@ -8,6 +8,7 @@ import { Skeleton } from '@/components/skeleton';
 import { type ApiErrorCode, getErrorCode } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { returnHome } from '@/lib/navigation';
+import { useViewerId } from '@/lib/session';
 import { formatTimeRange, useServerNowMs } from '@/lib/time';
 
 import type { CallDetails, CallKind } from './call-details';
@@ -36,10 +37,17 @@ function findClosedReason(
   return details.status === 'live' ? null : details.status;
 }
 
+function formatSubtitle(details: CallDetails, viewerId: string | undefined): string {
+  const { host, guestLabel, startsAt, endsAt } = details;
+  const name = viewerId === host.id && guestLabel ? guestLabel : host.displayName;
+  return `${name} · ${formatTimeRange(startsAt, endsAt)}`;
+}
+
 export function LobbyScreen({ roomId, kind, onAdmit }: LobbyScreenProps): ReactNode {
   const t = useTranslation();
   const { details, error, refetch } = useCallDetails(kind, roomId);
   const nowMs = useServerNowMs(CLOCK_INTERVAL_MS);
+  const viewerId = useViewerId();
   const closedReason = findClosedReason(details, error, nowMs);
 
   function renderBody(): ReactNode {
@@ -55,10 +63,7 @@ export function LobbyScreen({ roomId, kind, onAdmit }: LobbyScreenProps): ReactN
       <View testID="lobby-screen" className="flex-1">
         <ScreenHeader
           title={details?.title ?? t(`lobby.${kind}.title`)}
-          subtitle={
-            details &&
-            `${details.host.displayName} · ${formatTimeRange(details.startsAt, details.endsAt)}`
-          }
+          subtitle={details && formatSubtitle(details, viewerId)}
           onBack={returnHome}
         />
         {renderBody()}

@@ -52,7 +52,11 @@ export function OpenLobby({ roomId, details, nowMs, onAdmit }: OpenLobbyProps): 
     onAdmit(admission);
   }
 
-  useEffect(() => void session.startPreview({ isHost }), [session, isHost]);
+  const isStudent = !isHost && details.kind === 'lesson';
+  useEffect(
+    () => void session.startPreview({ isHost, isMicOn: !isStudent }),
+    [session, isHost, isStudent],
+  );
 
   // An admission waits for the app to be visible, so nothing is sent from a phone in a pocket.
   const isAdmitted = isForeground && (opening.isSuccess || (isWaiting && isLive));

@@ -97,9 +97,9 @@ export class MediaSession {
   }
 
   /** Starts the self-view and the level meter, asking for permissions. Nothing is sent. */
-  async startPreview({ isHost }: { isHost: boolean }): Promise<void> {
+  async startPreview({ isHost, isMicOn }: Pick<MediaState, 'isHost' | 'isMicOn'>): Promise<void> {
     // The switches keep their values when the user comes back from the call.
-    if (!this.hasPreviewed) this.store.setState({ isCameraOn: true, isMicOn: isHost });
+    if (!this.hasPreviewed) this.store.setState({ isCameraOn: true, isMicOn });
     this.hasPreviewed = true;
     this.store.setState({ isHost, issue: null });
     this.enterPhase('preview');

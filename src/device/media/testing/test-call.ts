@@ -32,7 +32,7 @@ export async function startLobby(settings: Partial<DeviceSettings> = {}): Promis
     fetchAccess,
     getNotification: () => ({ channelName: 'Call', title: 'In a call', body: 'Tap to return' }),
   });
-  await session.startPreview({ isHost: false });
+  await session.startPreview({ isHost: false, isMicOn: false });
   await session.reconcile();
   return session;
 }
