@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { BackHandler, Pressable, View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -6,21 +6,19 @@ import { confirmAction } from '@/components/confirm-dialog';
 import { Icon } from '@/components/icon';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { api } from '@/lib/api';
 import { translate, useTranslation } from '@/lib/i18n';
 
 import {
   closePanel,
-  exitRoom,
   openPanel,
   selectIsHost,
   setFullScreen,
-  showRoomError,
   useIsPanelOpen,
   useLayoutStore,
   usePresenceStore,
   useRoomKind,
 } from '../presence';
+import { EndRoomButton } from './end-room-button';
 
 interface LeaveProps {
   onExit: () => void;
@@ -68,41 +66,6 @@ export function LeaveButton({ onExit }: LeaveProps): ReactElement {
         <Icon name="call" size={22} />
       </View>
     </Pressable>
-  );
-}
-
-export function EndRoomButton(): ReactElement {
-  const t = useTranslation();
-  const kind = useRoomKind();
-  const [isEnding, setIsEnding] = useState(false);
-
-  async function endRoom(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t(`roomExit.endTitle.${kind}`),
-      message: t('roomExit.endMessage'),
-      confirmLabel: t(`roomExit.endConfirm.${kind}`),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-
-    const path = { id: usePresenceStore.getState().roomId };
-    setIsEnding(true);
-    try {
-      await api.post(kind === 'lesson' ? '/lessons/{id}/end' : '/consultations/{id}/end', { path });
-      if (usePresenceStore.getState().roomId === path.id) exitRoom('ended');
-    } catch (error) {
-      showRoomError(error);
-      setIsEnding(false);
-    }
-  }
-
-  return (
-    <Button
-      label={t(`roomExit.end.${kind}`)}
-      variant="dangerSoft"
-      isLoading={isEnding}
-      onPress={endRoom}
-    />
   );
 }
 

@@ -1,8 +1,4 @@
-export {
-  CameraButton,
-  FlipCameraTool,
-  MicrophoneButton,
-  useMediaIssueSnackbar,
-} from './device-buttons';
+export { CameraButton, FlipCameraTool, MicrophoneButton } from './device-buttons';
 export { DevicesRow, DevicesSheet } from './devices-sheet';
 export { DataSaverRow, IncomingVideoRow, IncomingVideoShortcut } from './incoming-video';
+export { useMediaIssueSnackbar } from './use-media-issue-snackbar';
