@@ -30,6 +30,7 @@ import { PeopleSheet } from './people-sheet';
 import { PollSheet, PollShortcut } from './polls';
 import { useIsPanelOpen, useLayoutStore } from './presence';
 import { ReactionButton, ReactionPicker } from './reactions';
+import { RecordingIndicator } from './recording';
 import { RoomHeader } from './room-header';
 import { RoomStage } from './room-stage';
 import { SharedVideoSheet, SharedVideoShortcut } from './shared-video';
@@ -92,7 +93,11 @@ export function LiveRoom({ onExit, ...reconnecting }: LiveRoomProps): ReactEleme
   return (
     <View className="flex-1" testID="room-screen">
       <Screen variant="flat">
-        {!isFullScreen && <RoomHeader onExit={onExit} />}
+        {isFullScreen ? (
+          <RecordingIndicator className="mx-3 my-1 self-start" />
+        ) : (
+          <RoomHeader onExit={onExit} />
+        )}
         <ReconnectingNotice {...reconnecting} />
         <AutoEndNotice />
         <HostAbsentNotice />

@@ -6,7 +6,7 @@ import { useTranslation } from '@/lib/i18n';
 
 import { useRecordingStore } from './recording-store';
 
-export function RecordingIndicator(): ReactNode {
+export function RecordingIndicator({ className = '' }: { className?: string }): ReactNode {
   const t = useTranslation();
   const isRecording = useRecordingStore((state) => state.isRecording);
   if (!isRecording) return null;
@@ -15,7 +15,7 @@ export function RecordingIndicator(): ReactNode {
       accessible
       role="status"
       aria-label={t('recordings.room.indicator')}
-      className="flex-row items-center gap-1 rounded-full bg-live px-2 py-px"
+      className={`flex-row items-center gap-1 rounded-full bg-live px-2 py-px ${className}`}
     >
       <View className="h-1.5 w-1.5 rounded-full bg-white" />
       <Text variant="chip" weight="bold">

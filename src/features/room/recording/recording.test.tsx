@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api';
 import { fakeServer } from '@/testing';
 
+import { setFullScreen, showStage } from '../presence';
 import { ROOM_ID, TEACHER } from '../testing/fixtures';
 import { emitEvent, getCommands, joinRoom, pressButton } from '../testing/render-room';
 
@@ -11,6 +12,15 @@ const AS_HOST = { selfId: TEACHER.id, recordingEnabled: true };
 
 it('shows the indicator to someone who joins during a recording', async () => {
   await joinRoom({ isRecording: true });
+  expect(screen.getByLabelText(INDICATOR)).toBeOnTheScreen();
+});
+
+it('keeps the indicator on screen while the stage is full screen', async () => {
+  await joinRoom({ isRecording: true });
+  act(() => {
+    showStage('video');
+    setFullScreen(true);
+  });
   expect(screen.getByLabelText(INDICATOR)).toBeOnTheScreen();
 });
 
