@@ -11,6 +11,7 @@ const variants = {
   light: { fillClass: 'bg-white', color: 'primaryDeep' },
   danger: { fillClass: 'bg-live', color: 'white' },
   dangerSoft: { fillClass: 'bg-live/20', color: 'error' },
+  dangerText: { fillClass: 'bg-transparent', color: 'error' },
   text: { fillClass: 'bg-transparent', color: 'accent' },
 } as const;
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { translateError } from '@/lib/i18n';
-import { radii } from '@/lib/theme';
+import { colors, radii, withOpacity } from '@/lib/theme';
 
 import { Text } from './text';
 
@@ -20,12 +20,14 @@ interface SnackbarState {
   isVisible: boolean;
   text: string;
   action?: SnackbarAction;
+  topOffset: number;
 }
 
 const useSnackbarStore = create<SnackbarState>(() => ({
   messageIndex: 0,
   isVisible: false,
   text: '',
+  topOffset: 0,
 }));
 
 export function showSnackbar(text: string, action?: SnackbarAction): void {
@@ -45,10 +47,15 @@ export function hideSnackbar(): void {
   useSnackbarStore.setState({ isVisible: false });
 }
 
+/** Moves the snackbar `topOffset` points down, below a header that must stay visible. */
+export function setSnackbarOffset(topOffset: number): void {
+  useSnackbarStore.setState({ topOffset });
+}
+
 /** Shows the message at the top, where it covers neither the keyboard nor the call's controls. */
 export function SnackbarHost(): ReactNode {
-  const { messageIndex, isVisible, text, action } = useSnackbarStore();
-  const { top } = useSafeAreaInsets();
+  const { messageIndex, isVisible, text, action, topOffset } = useSnackbarStore();
+  const top = useSafeAreaInsets().top + topOffset;
   return (
     <Snackbar
       key={messageIndex}
@@ -56,13 +63,17 @@ export function SnackbarHost(): ReactNode {
       visible={isVisible}
       duration={DURATION_MS}
       onDismiss={hideSnackbar}
-      action={action}
+      action={action && { ...action, textColor: colors.accent }}
       wrapperStyle={{ top, bottom: undefined, paddingBottom: 0, pointerEvents: 'box-none' }}
-      style={{ borderRadius: radii.control, pointerEvents: action ? 'auto' : 'none' }}
+      style={{
+        backgroundColor: colors.popover,
+        borderWidth: 1,
+        borderColor: withOpacity(colors.accent, 0.4),
+        borderRadius: radii.control,
+        pointerEvents: action ? 'auto' : 'none',
+      }}
     >
-      <Text color="background" weight="medium">
-        {text}
-      </Text>
+      <Text weight="medium">{text}</Text>
     </Snackbar>
   );
 }

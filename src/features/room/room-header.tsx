@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/chip';
+import { setSnackbarOffset } from '@/components/snackbar';
 import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
 import { formatDuration, useServerNowMs } from '@/lib/time';
@@ -25,9 +26,13 @@ export function RoomHeader({ onExit }: { onExit: () => void }): ReactElement {
   const t = useTranslation();
   const title = usePresenceStore((state) => state.title);
   const groupNumber = useGroupNumber(useSpaceId());
+  useEffect(() => () => setSnackbarOffset(0), []);
 
   return (
-    <View className="flex-row items-center gap-2 py-2 pl-4 pr-3">
+    <View
+      className="flex-row items-center gap-2 py-2 pl-4 pr-3"
+      onLayout={({ nativeEvent }) => setSnackbarOffset(nativeEvent.layout.height)}
+    >
       <View className="flex-1">
         <Text variant="heading" role="heading" numberOfLines={1}>
           {title || t('room.consultation')}

@@ -76,6 +76,10 @@ const styles = StyleSheet.create({
     flex: 62,
     minHeight: 280,
     backgroundColor: colors.sheet,
+    // A tile without video has the same colour.
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.control,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },

@@ -73,6 +73,7 @@ export function RaisedHands(): ReactElement | null {
           <Button
             label={t('people.lowerAll')}
             variant="text"
+            className="-mr-4"
             size="small"
             onPress={() => runRoomCommand('hand:lower-all', {})}
           />

@@ -33,6 +33,13 @@ export function MuteAllButton(): ReactElement {
     );
   }
   return (
-    <Button label={t('moderation.muteAll')} variant="secondary" size="small" onPress={muteAll} />
+    <Button
+      icon="mic-off-outline"
+      label={t('moderation.muteAllShort')}
+      accessibilityLabel={t('moderation.muteAll')}
+      variant="secondary"
+      size="small"
+      onPress={muteAll}
+    />
   );
 }

@@ -10,6 +10,8 @@ import { colors, withOpacity } from '@/lib/theme';
 import type { Poll } from './poll-store';
 
 const HIGHLIGHT_COLOR = withOpacity(colors.primary, 0.6);
+/** Beside a longer option, the count goes under the percentage to leave the text more width. */
+const MAX_SHORT_OPTION_LENGTH = 40;
 
 export function countVotes({ voteCounts = [] }: Poll): number {
   return voteCounts.reduce((total, count) => total + count, 0);
@@ -72,12 +74,20 @@ function ResultRow({ option, count, percent, isOwn, isLeading }: ResultRowProps)
           </Text>
           {isOwn && <Icon name="checkmark-circle" size={18} />}
         </View>
-        <Text variant="secondary" color={isOwn || isLeading ? 'white' : 'secondary'}>
-          {votes}
-        </Text>
-        <Text weight="bold" className="min-w-11 text-right">
-          {`${percent}%`}
-        </Text>
+        <View
+          className={
+            option.length > MAX_SHORT_OPTION_LENGTH
+              ? 'flex-col-reverse items-end gap-0'
+              : 'flex-row items-center gap-2'
+          }
+        >
+          <Text variant="secondary" color={isOwn || isLeading ? 'white' : 'secondary'}>
+            {votes}
+          </Text>
+          <Text weight="bold" className="min-w-11 text-right">
+            {`${percent}%`}
+          </Text>
+        </View>
       </View>
     </View>
   );

@@ -23,6 +23,9 @@ import { countVotes, PollResults } from './poll-results';
 import { EMPTY_POLL_FORM, pollSchema } from './poll-schema';
 import { usePollStore, type Poll } from './poll-store';
 
+/** A longer question in the title size would push the options off a small screen. */
+const MAX_TITLE_LENGTH = 80;
+
 export function PollSheet(): ReactElement {
   const t = useTranslation();
   const isOpen = useIsPanelOpen('poll');
@@ -52,7 +55,11 @@ function PollDetails({ poll }: { poll: Poll }): ReactElement {
 
   return (
     <>
-      <Text variant="title" role="heading" className="-mt-2 mb-1">
+      <Text
+        variant={poll.question.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+        role="heading"
+        className="-mt-2 mb-1"
+      >
         {poll.question}
       </Text>
       {canVote ? <PollBallot poll={poll} /> : <PollResults poll={poll} />}

@@ -68,6 +68,9 @@ export function ReactionPicker(): ReactElement | null {
   );
 }
 
+/** Clears the grid's page indicator. */
+const BOTTOM_OFFSET = 32;
+
 const styles = StyleSheet.create({
-  popover: { position: 'absolute', bottom: 12, alignSelf: 'center' },
+  popover: { position: 'absolute', bottom: BOTTOM_OFFSET, alignSelf: 'center' },
 });

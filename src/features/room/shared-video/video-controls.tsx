@@ -91,7 +91,7 @@ function VideoHeader(props: VideoControlsProps): ReactElement {
         <Button
           label={t('sharedVideo.stop')}
           accessibilityLabel={t('sharedVideo.stopForEveryone')}
-          variant="text"
+          variant="dangerText"
           size="small"
           onPress={() => void runRoomCommand('video:stop', { videoId: video.id })}
         />

@@ -21,7 +21,7 @@ import {
 import type { TileFrame } from './page-layout';
 import { TilePlaceholder } from './tile-placeholder';
 
-export type TileBadge = ComponentType<{ participantId: string }>;
+export type TileBadge = ComponentType<{ participantId: string; isCompact: boolean }>;
 
 interface ParticipantTileProps extends TileFrame {
   /** Whether the tile's page is on screen. Only visible tiles receive video. */
@@ -32,8 +32,8 @@ interface ParticipantTileProps extends TileFrame {
 const MIN_FULL_NAME_WIDTH = 250;
 /** A lower tile has less padding and no button, which would cover the face. */
 const MIN_REGULAR_HEIGHT = 115;
-/** On a narrower tile the button would cover the face, and touch the hand badge. */
-const MIN_FLIP_BUTTON_WIDTH = 150;
+/** A narrower tile has no button either, and both have a compact badge. */
+const MIN_REGULAR_WIDTH = 150;
 
 function FlipCameraButton(): ReactElement {
   const t = useTranslation();
@@ -81,7 +81,7 @@ export const ParticipantTile = memo(function ParticipantTile({
 
   const isWide = frame.width >= MIN_FULL_NAME_WIDTH;
   const isCompact = frame.height < MIN_REGULAR_HEIGHT;
-  const canFitFlipButton = !isCompact && frame.width >= MIN_FLIP_BUTTON_WIDTH;
+  const isRegularSize = !isCompact && frame.width >= MIN_REGULAR_WIDTH;
   const shownName = isWide || kind === 'consultation' ? name : shortName;
   const hasWeakConnection = !status && (quality === 'poor' || quality === 'lost');
   const description = [
@@ -100,12 +100,12 @@ export const ParticipantTile = memo(function ParticipantTile({
       <ParticipantVideo participantId={participantId} isHost={isHost} isVisible={isVisible} />
       {hasVideo && <CornerMask radius={radii.card} color="background" />}
       <View
-        className={`absolute inset-0 justify-between rounded-card border-2 ${isCompact ? 'p-0.5' : 'p-1.5'} ${isSpeaking ? 'border-success' : 'border-transparent'}`}
+        className={`absolute inset-0 justify-between rounded-card border-2 ${isCompact ? 'p-1' : 'p-1.5'} ${isSpeaking ? 'border-success' : 'border-transparent'}`}
       >
-        <View className={`items-start ${isCompact ? 'flex-row-reverse' : 'flex-row'}`}>
-          <Badge participantId={participantId} />
+        <View className="flex-row items-start">
+          <Badge participantId={participantId} isCompact={!isRegularSize} />
           <View className="flex-1" />
-          {isSelf && hasVideo && isVisible && canFitFlipButton && <FlipCameraButton />}
+          {isSelf && hasVideo && isVisible && isRegularSize && <FlipCameraButton />}
         </View>
         <View
           accessible

@@ -88,7 +88,7 @@ export const consultation = defineNamespace({
       malformed: 'Це не посилання-запрошення. Скопіюйте з листа все посилання.',
     },
     errors: {
-      link_invalid: 'Це посилання більше не дійсне',
+      link_invalid: 'Це посилання більше не діє',
       link_not_yet_valid: 'Вхід відкриється за 30 хвилин до початку.',
       invalid_email: 'Перевірте адресу пошти.',
       invalid_guest_name: 'Введіть ім’я завдовжки від 2 до 60 символів',
@@ -135,7 +135,7 @@ export const consultation = defineNamespace({
       malformed: 'Это не ссылка-приглашение. Скопируйте из письма всю ссылку.',
     },
     errors: {
-      link_invalid: 'Эта ссылка больше не действительна',
+      link_invalid: 'Эта ссылка больше не действует',
       link_not_yet_valid: 'Вход откроется за 30 минут до начала.',
       invalid_email: 'Проверьте адрес почты.',
       invalid_guest_name: 'Введите имя длиной от 2 до 60 символов',

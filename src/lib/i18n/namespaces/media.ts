@@ -97,7 +97,7 @@ export const media = defineNamespace({
     audioRouteHints: {
       auto: 'Bluetooth или проводные наушники, если они подключены, иначе динамик.',
       speaker: 'Динамик, даже если подключены наушники.',
-      earpiece: 'Держите телефон у уха, как во время звонка.',
+      earpiece: 'Держите телефон возле уха, как во время звонка.',
     },
     background: 'Фон',
     openGallery: 'Галерея',

@@ -3,6 +3,7 @@ import { defineNamespace } from '../define-namespace';
 export const moderation = defineNamespace({
   en: {
     muteAll: 'Mute all',
+    muteAllShort: 'Mute all',
     mutedAll: 'Everyone is muted',
     mute: 'Mute',
     muted: '{{name}} is muted',
@@ -35,7 +36,8 @@ export const moderation = defineNamespace({
     microphoneLocked: 'The teacher has locked the microphones. Raise your hand to speak.',
   },
   uk: {
-    muteAll: 'Заглушити всіх',
+    muteAll: 'Вимкнути мікрофони',
+    muteAllShort: 'Вимкнути всім',
     mutedAll: 'Мікрофони учнів вимкнено',
     mute: 'Вимкнути мікрофон',
     muted: 'Мікрофон вимкнено: {{name}}',
@@ -67,7 +69,8 @@ export const moderation = defineNamespace({
     microphoneLocked: 'Мікрофони заблоковано. Підніміть руку, щоб попросити слова.',
   },
   ru: {
-    muteAll: 'Заглушить всех',
+    muteAll: 'Выключить микрофоны',
+    muteAllShort: 'Выкл. всем',
     mutedAll: 'Микрофоны учеников выключены',
     mute: 'Выключить микрофон',
     muted: 'Микрофон выключен: {{name}}',

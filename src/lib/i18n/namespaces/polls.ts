@@ -74,9 +74,9 @@ export const polls = defineNamespace({
       removeOption: 'Видалити варіант {{number}}',
       submit: 'Почати опитування',
       questionRequired: 'Введіть запитання',
-      questionTooLong: 'Не більше 200 символів',
+      questionTooLong: 'Не більше ніж 200 символів',
       optionRequired: 'Введіть відповідь',
-      optionTooLong: 'Не більше 100 символів',
+      optionTooLong: 'Не більше ніж 100 символів',
       optionDuplicate: 'Така відповідь уже є',
     },
     templates: {
