@@ -70,3 +70,28 @@ test('loading and not enrolled', async ({ school, openClient }) => {
   await expect(client.page.getByText('You are not enrolled')).toBeVisible();
   await client.capture('not-enrolled');
 });
+
+test('failed, ended and not held', async ({ school, openClient }) => {
+  const { students, lesson, ...classroom } = await school.createClassroom({
+    studentCount: 1,
+    startsInMinutes: -90,
+  });
+  const client = await openClient(students[0]);
+  const { page } = client;
+  const pattern = `**/lessons/${lesson.id}`;
+
+  await page.route(pattern, (route) => route.abort());
+  await client.navigate(`/call/${lesson.id}`);
+  await expect(page.getByText('Could not load this')).toBeVisible();
+  await client.capture('error');
+
+  await page.unroute(pattern);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('button', { name: 'Back to schedule' })).toBeVisible();
+  await client.capture('not-held');
+
+  const ended = await school.createLesson({ ...classroom, status: 'ended', startsInMinutes: -90 });
+  await client.navigate(`/call/${ended.id}`);
+  await expect(page.getByText('The lesson has ended')).toBeVisible();
+  await client.capture('ended');
+});

@@ -6,6 +6,7 @@ import {
   getButton,
   getTile,
   joinPeers,
+  LONG_NAME,
   pressTool,
   sendChatMessage,
   sendPeerMessage,
@@ -13,7 +14,6 @@ import {
 
 // For states that a change of size would reset.
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
-const LONG_NAME = 'Anastasiia-Oleksandra Kvitka-Osnovianenko-Nechui-Levytska Jr';
 const LONG_MESSAGE = 'Сума кутів трикутника дорівнює 180 градусів. '.repeat(23).slice(0, 1000);
 
 test('a student in class', async ({ school, openClient, connectSocket, publishVideo }) => {
@@ -156,6 +156,7 @@ test('small rooms and interruptions', async ({ school, openClient, connectSocket
     trigger: getButton(student, 'Microphone locked'),
   });
 
+  await expect(student.page.getByTestId('snackbar')).toBeHidden();
   await getButton(student, 'Chat').click();
   await student.capture('chat-empty');
   await sendPeerMessage(longNamePeer, LONG_MESSAGE);

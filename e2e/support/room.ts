@@ -3,6 +3,9 @@ import type { Locator } from '@playwright/test';
 
 import { type Client, expect, type SocketClient, type TestUser } from '../harness';
 
+/** A name of the maximum length, 60 characters. */
+export const LONG_NAME = 'Anastasiia-Oleksandra Kvitka-Osnovianenko-Nechui-Levytska Jr';
+
 export function getButton(client: Client, name: string | RegExp): Locator {
   return client.page.getByRole('button', { name, exact: true });
 }
