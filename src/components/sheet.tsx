@@ -30,6 +30,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** A fixed height such as `75%`, which `children` fill. Without it the sheet fits its content. */
   snapPoint?: string;
+  /** Leaves the screen behind the sheet undimmed. A press there still closes the sheet. */
+  isBackdropTransparent?: boolean;
 }
 
 /** A modal bottom sheet. Its content renders at the root, outside the caller's React contexts. */
@@ -42,6 +44,7 @@ export function Sheet({
   children,
   footer,
   snapPoint,
+  isBackdropTransparent = false,
 }: SheetProps): ReactNode {
   const t = useTranslation();
   const topInset = useSafeAreaInsets().top + MIN_TOP_GAP;
@@ -110,7 +113,7 @@ export function Sheet({
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      backdropComponent={Backdrop}
+      backdropComponent={isBackdropTransparent ? TransparentBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
     >
@@ -158,6 +161,11 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
       accessibilityHint={null}
     />
   );
+}
+
+/** Uses a colour, because on iOS a view with zero opacity receives no touches. */
+function TransparentBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <Backdrop {...props} style={[props.style, { backgroundColor: 'transparent' }]} />;
 }
 
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {

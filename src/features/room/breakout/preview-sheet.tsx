@@ -7,7 +7,6 @@ import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { SegmentedControl } from '@/components/segmented-control';
-import { Skeleton } from '@/components/skeleton';
 import { useTranslation } from '@/lib/i18n';
 
 import { isPresent, type PresenceState, runRoomCommand, usePresenceStore } from '../presence';
@@ -37,10 +36,20 @@ function isDraftCurrent(): boolean {
   return shallow(new Set(assignedIds), new Set(studentIds));
 }
 
+function DraftSkeleton(): ReactElement {
+  const t = useTranslation();
+  return (
+    <View role="progressbar" aria-label={t('common.loading')} className="gap-2 px-4">
+      <View className="h-24 rounded-card bg-card" />
+      <View className="h-24 rounded-card bg-card opacity-60" />
+    </View>
+  );
+}
+
 function DraftGroups({ draft, Badge }: { draft?: GroupDraft; Badge: MemberBadge }): ReactElement {
   const shuffleError = useBreakoutStore((state) => state.shuffleError);
   if (shuffleError) return <ErrorState error={shuffleError} onRetry={() => shuffleGroups()} />;
-  if (!draft) return <Skeleton className="mx-4 h-24 rounded-card" />;
+  if (!draft) return <DraftSkeleton />;
   return (
     <GroupEditor
       groups={draft.map((memberIds, index) => ({ number: index + 1, memberIds }))}
@@ -55,6 +64,7 @@ export function PreviewSheet({ isOpen, Badge }: PreviewSheetProps): ReactElement
   const t = useTranslation();
   const size = useBreakoutStore((state) => state.size);
   const storedDraft = useBreakoutStore((state) => state.draft);
+  const hasShuffleError = useBreakoutStore((state) => state.shuffleError !== null);
   const studentIds = usePresenceStore(useShallow(selectStudentIds));
   const hasEnoughStudents = studentIds.length >= MIN_STUDENT_COUNT;
   const [isStarting, setIsStarting] = useState(false);
@@ -96,7 +106,7 @@ export function PreviewSheet({ isOpen, Badge }: PreviewSheetProps): ReactElement
     <EditorSheet
       isOpen={isOpen}
       headerRight={hasEnoughStudents ? shuffleButton : undefined}
-      action={hasEnoughStudents ? startButton : undefined}
+      action={hasEnoughStudents && !hasShuffleError ? startButton : undefined}
     >
       {hasEnoughStudents ? (
         <>

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
-import { colors, radii } from '@/lib/theme';
+import { colors, radii, withOpacity } from '@/lib/theme';
 
 import { closePanel, useGroupNumber, useIsPanelOpen, useSpaceId } from '../presence';
 import { ChatConversation } from './chat-conversation';
@@ -77,9 +77,8 @@ const styles = StyleSheet.create({
     minHeight: 280,
     backgroundColor: colors.sheet,
     // A tile without video has the same colour.
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.control,
+    borderTopWidth: 1,
+    borderColor: withOpacity(colors.white, 0.15),
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },

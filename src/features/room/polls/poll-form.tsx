@@ -58,7 +58,7 @@ export function PollForm({ form }: { form: UseFormReturn<PollFormValues> }): Rea
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('options.0.text')}
       />
-      <Text variant="secondary" weight="medium" className="-mb-1">
+      <Text variant="secondary" className="-mb-1">
         {t('polls.form.options')}
       </Text>
       {options.fields.map(({ id }, index) => (

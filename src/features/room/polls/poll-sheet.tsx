@@ -38,6 +38,7 @@ export function PollSheet(): ReactElement {
       isOpen={isOpen}
       onClose={() => closePanel('poll')}
       title={poll ? t('polls.title') : t('polls.newPoll')}
+      isBackdropTransparent
       headerLeft={poll && <PollStatus poll={poll} />}
     >
       {poll && <PollDetails key={poll.id} poll={poll} />}

@@ -110,7 +110,7 @@ export const polls = defineNamespace({
     result: '{{option}}: {{votes}}, {{percent}}%',
     ownResult: '{{option}}: {{votes}}, {{percent}}%, ваш ответ',
     vote: 'Проголосовать',
-    voteHint: 'Изменить ответ будет нельзя.',
+    voteHint: 'Изменить ответ потом не получится.',
     votedHint: 'Голос учтён. Результаты обновляются.',
     closedHint: 'Голосование завершено. Это окончательные результаты.',
     close: 'Завершить опрос',
