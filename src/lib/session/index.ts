@@ -3,6 +3,8 @@ export {
   clearSavedInvitation,
   endGuestSession,
   findSavedGuestSession,
+  getViewerId,
+  type GuestSession,
   saveInvitation,
   startGuestSession,
   useCurrentUser,

@@ -119,6 +119,10 @@ export function useCurrentUser(): User {
 }
 
 /** Returns the ID by which the server knows this client: the guest's, else the user's. */
+export function getViewerId({ guest, user } = useSession.getState()): string | undefined {
+  return guest?.guestId ?? user?.id;
+}
+
 export function useViewerId(): string | undefined {
-  return useSession((state) => state.guest?.guestId ?? state.user?.id);
+  return useSession(getViewerId);
 }

@@ -99,6 +99,19 @@ it("adds a stored upload to the server's draft after a restart", async () => {
   await waitFor(() => expect(getAnswer()).toEqual({ text: '90°', files: [uploadedPhoto] }));
 });
 
+it('keeps a newer draft from another device when a stored upload completes', async () => {
+  await storeUpload();
+  const drafts = { 'homework-1': { answer: { text: '45°', files: [] }, isSaved: true } };
+  await AsyncStorage.setItem(
+    `homework-drafts:${userId}`,
+    JSON.stringify({ state: { drafts }, version: 0 }),
+  );
+
+  await startApp();
+
+  await waitFor(() => expect(getAnswer()).toEqual({ text: '90°', files: [uploadedPhoto] }));
+});
+
 it('erases a completed upload from the device', async () => {
   await storeUpload();
 

@@ -3,7 +3,7 @@ import { defineUserStore } from '@/lib/user-store';
 
 import { cancelUploads, enqueueUpload, suspendUploads } from '../files/upload-queue';
 import { fetchHomework, isUnavailableError } from '../queries';
-import { editAnswer, getDraftStore } from './drafts';
+import { editAnswer, getDraftStore, releaseSavedDraft } from './drafts';
 
 interface AnswerUpload {
   homeworkId: string;
@@ -47,9 +47,10 @@ export function addAnswerUpload(userId: string, files: FileAdapters, upload: Ans
  * Loads the answer that a resumed upload extends; without it, the file would replace the server's
  * draft. Cancels the homework's uploads if the answer can no longer be edited.
  */
-async function prepareResumedUpload(homeworkId: string): Promise<void> {
+async function prepareResumedUpload(userId: string, homeworkId: string): Promise<void> {
   try {
     const { submission } = await fetchHomework(homeworkId);
+    releaseSavedDraft(userId, homeworkId);
     if (submission?.status === 'reviewed') cancelUploads(homeworkId);
   } catch (error) {
     if (!isUnavailableError(error)) throw error;
@@ -64,7 +65,9 @@ export function resumeAnswerUploads(userId: string, files: FileAdapters): () => 
   void Promise.all([store.restored, getDraftStore(userId).restored]).then(() => {
     if (isStopped) return;
     for (const upload of store.getState().uploads) {
-      enqueueAnswerUpload(userId, files, upload, () => prepareResumedUpload(upload.homeworkId));
+      enqueueAnswerUpload(userId, files, upload, () =>
+        prepareResumedUpload(userId, upload.homeworkId),
+      );
     }
   });
   return () => {

@@ -1,5 +1,5 @@
 import { api, type ApiErrorCode, getErrorCode, type Schema } from '@/lib/api';
-import { useSession } from '@/lib/session';
+import { getViewerId } from '@/lib/session';
 import { defineUserStore } from '@/lib/user-store';
 
 import { getOwnSubmission, refreshHomework, storeOwnSubmission, type Submission } from '../queries';
@@ -78,7 +78,8 @@ export function editAnswer(
 
 async function saveDraft(userId: string, homeworkId: string): Promise<void> {
   const draft = getDraft(userId, homeworkId);
-  if (!draft || draft.isSaved || useSession.getState().user?.id !== userId) return;
+  // During a guest's session, requests carry the guest's token, and its refusal would be final.
+  if (!draft || draft.isSaved || getViewerId() !== userId) return;
   const { answer } = draft;
   let result: LocalDraft | undefined = { answer, isSaved: true };
   try {
