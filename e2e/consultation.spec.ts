@@ -117,6 +117,7 @@ test.describe('after the app is force-closed', () => {
     const expected = await listSessions();
 
     await guest.relaunch();
+    await guest.page.getByRole('button', { name: 'Continue' }).click();
     await guest.page.getByTestId('lobby-join').click();
 
     await guest.waitForRoom();
@@ -156,7 +157,9 @@ test.describe('after the app is force-closed', () => {
 
     const refusal = guest.context.waitForEvent('response', (response) => response.status() === 401);
     await guest.relaunch();
+    await guest.page.getByRole('button', { name: 'Continue' }).click();
     await refusal;
+    await guest.page.waitForURL(link.pathname);
     await guest.page.getByRole('button', { name: 'Continue' }).click();
 
     await expect(guest.page.getByTestId('lobby-waiting')).toBeVisible();

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
@@ -13,6 +13,7 @@ import { translateError, useTranslation } from '@/lib/i18n';
 import { useIsOnline } from '@/lib/network';
 import {
   findSavedGuestSession,
+  type GuestSession,
   saveInvitation,
   startGuestSession,
   useSession,
@@ -29,34 +30,39 @@ interface GuestNameFormProps {
   onLinkInvalid: () => void;
 }
 
-/** Redeems the link. A session saved before a restart is resumed instead, with the same identity. */
+/** Redeems the link, unless this device has saved a session for it under the same name. */
+async function requestGuestSession(token: string, name: string): Promise<GuestSession> {
+  const savedSession = findSavedGuestSession(token);
+  if (savedSession?.displayName === name) return savedSession;
+  return api.post('/consultations/redeem', { body: { token, name } });
+}
+
+/** A saved session also waits for Continue, because another person may have opened the app. */
 export function GuestNameForm({ token, expiresAt, onLinkInvalid }: GuestNameFormProps): ReactNode {
   const t = useTranslation();
   const isOnline = useIsOnline();
-  const [guest, setGuest] = useState(() => findSavedGuestSession(token));
-  const isGuestActive = useSession((state) => state.guest === guest);
+  const guest = useSession((state) => state.guest);
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(nameSchema),
-    defaultValues: { name: guest?.displayName ?? '' },
+    defaultValues: { name: findSavedGuestSession(token)?.displayName ?? '' },
   });
-  const { mutate, error, isPending } = useMutation({
-    mutationFn: (name: string) => api.post('/consultations/redeem', { body: { token, name } }),
-    onSuccess: async (session) => {
-      await saveInvitation({ token, expiresAt, guest: session });
-      setGuest(session);
-    },
+  const { mutate, data, error, isPending } = useMutation({
+    mutationFn: (name: string) => requestGuestSession(token, name),
     onError: (failure) => getErrorCode(failure) === 'link_invalid' && onLinkInvalid(),
   });
-  const submitName = handleSubmit(({ name }) => mutate(name));
 
-  useEffect(() => {
-    if (guest) startGuestSession(guest);
-  }, [guest]);
+  function enterConsultation(session: GuestSession): void {
+    void saveInvitation({ token, expiresAt, guest: session });
+    startGuestSession(session);
+  }
+
+  // Unlike the hook's onSuccess, this one is not called after the screen has closed.
+  const submitName = handleSubmit(({ name }) => mutate(name, { onSuccess: enterConsultation }));
 
   // The call route exists only with a session, so navigation waits for the render that has one.
   useEffect(() => {
-    if (guest && isGuestActive) router.push(`/call/${guest.consultationId}?kind=consultation`);
-  }, [guest, isGuestActive]);
+    if (guest && guest === data) router.push(`/call/${guest.consultationId}?kind=consultation`);
+  }, [guest, data]);
 
   return (
     <Card className="gap-4 p-4">

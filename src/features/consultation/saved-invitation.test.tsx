@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { SecureStorage } from '@/lib/adapters/storage';
-import { ApiError } from '@/lib/api';
-import { endGuestSession, startGuestSession, useSession } from '@/lib/session';
+import { ApiError, queryClient } from '@/lib/api';
+import { endGuestSession, signOut, startGuestSession, useSession } from '@/lib/session';
 import { restoreSession } from '@/lib/session/session-store';
 import { fakeServer, getTimestampIn, renderWithProviders } from '@/testing';
 
@@ -92,18 +92,52 @@ describe('the invitation screen', () => {
     });
   });
 
-  test('resumes the saved session', async () => {
+  test('shows the saved name and starts no session before Continue', async () => {
     storeInvitation();
     await launchApp(<InvitationScreen />);
+    await screen.findByDisplayValue('Iryna');
+    expect(useSession.getState().guest).toBeNull();
+  });
+
+  test('resumes the saved session on Continue', async () => {
+    storeInvitation();
+    await launchApp(<InvitationScreen />);
+    fireEvent.press(await screen.findByRole('button', { name: 'Continue' }));
     await waitFor(() => expect(router.push).toHaveBeenCalledWith('/call/c?kind=consultation'));
     expect(useSession.getState().guest).toEqual(GUEST);
   });
 
-  test("does not resume another link's session", async () => {
-    storeInvitation({ token: 'other' });
+  test.each([
+    ['another name', 'token', 'Petro'],
+    ['another link', 'other', 'Iryna'],
+  ])('redeems again for %s', async (_description, savedToken, name) => {
+    const expected = { ...GUEST, accessToken: 'new access', displayName: name };
+    fakeServer.onRequest('POST /consultations/redeem', () => expected);
+    storeInvitation({ token: savedToken });
     await launchApp(<InvitationScreen />);
-    await screen.findByLabelText('Your name');
-    expect(useSession.getState().guest).toBeNull();
+
+    fireEvent.changeText(await screen.findByLabelText('Your name'), name);
+    fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+
+    await waitFor(() => expect(useSession.getState().guest).toEqual(expected));
+  });
+
+  test('stores nothing if it closes before the link is redeemed', async () => {
+    let resolveRedeem: (session: unknown) => void;
+    fakeServer.onRequest(
+      'POST /consultations/redeem',
+      () => new Promise((resolve) => (resolveRedeem = resolve)),
+    );
+    await launchApp(<InvitationScreen />);
+    fireEvent.changeText(await screen.findByLabelText('Your name'), 'Iryna');
+    fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+    await waitFor(() => expect(resolveRedeem).toBeDefined());
+
+    screen.unmount();
+    resolveRedeem!(GUEST);
+
+    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+    expect(storedItems.size).toBe(0);
   });
 });
 
@@ -121,6 +155,12 @@ describe('the stored invitation is deleted', () => {
   test('when the guest leaves', async () => {
     await launchApp(<Root />);
     endGuestSession();
+    expect(storedItems.size).toBe(0);
+  });
+
+  test('when the signed-in user signs out', async () => {
+    await launchApp(<Root />);
+    await act(signOut);
     expect(storedItems.size).toBe(0);
   });
 

@@ -1,6 +1,6 @@
 import { api, type Schema } from '@/lib/api';
 
-import { clearSession, saveSession, useSession } from './session-store';
+import { clearSavedInvitation, clearSession, saveSession, useSession } from './session-store';
 
 interface SignOutHandler {
   countUnsentMessages?: () => number;
@@ -35,6 +35,7 @@ export async function signIn(credentials: Schema<'Credentials'>): Promise<void> 
 export async function signOut(): Promise<void> {
   const { refreshToken } = useSession.getState();
   await Promise.allSettled([...signOutHandlers].map(async (handler) => handler.clearData()));
+  clearSavedInvitation();
   await clearSession({ hasExpired: false });
   if (refreshToken) api.post('/auth/sign-out', { body: { refreshToken } }).catch(() => undefined);
 }
