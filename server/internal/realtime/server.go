@@ -43,9 +43,10 @@ func NewServer(clock clockwork.Clock, sessions *auth.Service) *Server {
 	options := socket.DefaultServerOptions()
 	options.SetServeClient(false)
 	options.SetTransports(types.NewSet(socket.WebSocket))
-	// Compression stays off: this limit counts bytes on the wire, and Engine.IO would inflate a
-	// message of that size to 64 MiB before any handler could refuse it.
 	options.SetMaxHttpBufferSize(maxMessageBytes)
+	// Without this option, Engine.IO allocates a prepared message for every recipient of an event,
+	// which costs 40% more CPU in a full school. declineCompression keeps it from being negotiated.
+	options.SetPerMessageDeflate(&types.PerMessageDeflate{})
 	options.SetPingInterval(pingInterval)
 	options.SetPingTimeout(pingTimeout)
 	options.SetConnectTimeout(pingInterval)
@@ -64,7 +65,16 @@ func (s *Server) NewHandler(routes []Route, onDisconnect DisconnectHandler) (htt
 	err = s.io.On("connection", func(arguments ...any) {
 		acceptConnection(arguments[0].(*socket.Socket), s.clock, routesByName, onDisconnect)
 	})
-	return s.io.ServeHandler(nil), err
+	return declineCompression(s.io.ServeHandler(nil)), err
+}
+
+// declineCompression drops the client's offer of WebSocket extensions. maxMessageBytes counts bytes on
+// the wire, and a compressed message of that size would inflate to 64 MiB before a handler saw it.
+func declineCompression(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		request.Header.Del("Sec-WebSocket-Extensions")
+		next.ServeHTTP(writer, request)
+	})
 }
 
 // Publish implements event.Publisher.
