@@ -11,7 +11,10 @@ import {
   useChatStore,
 } from './chat-store';
 
-registerSignOutHandler({ clearData: clearChat });
+registerSignOutHandler({
+  countUnsentMessages: () => useChatStore.getState().outbox.length,
+  clearData: clearChat,
+});
 
 function applySnapshot({ roomId, selfId, spaceId, chat }: RoomSnapshot): void {
   const ownerKey = `${roomId}/${selfId}`;

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api';
+import { countUnsentMessages } from '@/lib/session';
 import { fakeServer } from '@/testing';
 
 import {
@@ -47,6 +48,15 @@ async function sendText(text: string) {
 beforeEach(acceptMessages);
 
 describe('sending', () => {
+  it('counts an unsent message for the sign-out warning', async () => {
+    await openChat();
+    await setSocketConnected(false);
+
+    await sendText('Hello');
+
+    expect(countUnsentMessages()).toBe(1);
+  });
+
   it('shows a message once although it arrives as an event and an acknowledgement', async () => {
     await openChat();
     await sendText('  Hello  ');
