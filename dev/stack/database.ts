@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { userInfo } from 'node:os';
 import { Client, escapeIdentifier } from 'pg';
 
-/** Returns DATABASE_URL, or else `klasno_dev` on localhost with the role that psql would use. */
+/** Returns DATABASE_URL, or else `klasno_dev` on localhost. The default role is the one psql uses. */
 export function getDevDatabaseUrl(): string {
   const role = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
   const defaultUrl = `postgres://${role}@127.0.0.1:5432/klasno_dev?sslmode=disable`;
@@ -10,7 +10,9 @@ export function getDevDatabaseUrl(): string {
   if (!URL.canParse(databaseUrl)) {
     throw new Error(`DATABASE_URL is not a URL such as ${defaultUrl}`);
   }
-  return databaseUrl;
+  const url = new URL(databaseUrl);
+  url.username ||= role;
+  return url.href;
 }
 
 function getDatabaseName(databaseUrl: string): string {
