@@ -63,7 +63,7 @@ export default function createConfig(): ExpoConfig {
     name: 'Klasno',
     slug: 'klasno',
     scheme: 'klasno',
-    version: '1.0.0',
+    version: '1.1.0',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'dark',
