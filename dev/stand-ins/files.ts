@@ -1,6 +1,8 @@
 import axios from 'axios';
 
-import type { FileAdapters, LocalFile } from '@/lib/adapters/files';
+import { CameraPermissionError, type FileAdapters, type LocalFile } from '@/lib/adapters/files';
+
+import { getPermission } from './media';
 
 /** An object URL dies with its page, like a copy that the phone deletes while the app is closed. */
 const localFileUrls = new Set<string>();
@@ -29,7 +31,11 @@ function pickFiles(accept: string): Promise<LocalFile[]> {
 export const filesStandIn: FileAdapters = {
   pickDocuments: () => pickFiles(''),
   pickPhotos: () => pickFiles('image/*'),
-  takePhoto: () => pickFiles('image/*'),
+
+  async takePhoto() {
+    if ((await getPermission('camera')) === 'denied') throw new CameraPermissionError();
+    return pickFiles('image/*');
+  },
 
   hasLocalFile: ({ uri }) => localFileUrls.has(uri),
 

@@ -12,6 +12,7 @@ import {
   type TestFile,
   uploadFile,
 } from '../support/homework';
+import { denyPermissions } from '../support/lobby';
 
 function buildNotebookPhoto(name: string): TestFile {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="720" height="900">
@@ -214,4 +215,17 @@ test('lesson ended', async ({ school, openClient }) => {
   await host.page.getByRole('button', { name: 'Assign to the class' }).click();
   await expect(student.page.getByRole('button', { name: 'Right triangles' })).toBeVisible();
   await student.capture('lesson-ended');
+});
+
+test('camera denied', async ({ school, openClient }) => {
+  const classroom = await school.createClassroom({ studentCount: 1 });
+  const { id } = await assignHomework(school, classroom);
+  const client = await openClient(classroom.students[0], {
+    path: `/homework/${id}`,
+    beforeLoad: denyPermissions('camera'),
+  });
+  await client.captureOverlay('camera-denied', {
+    prepare: () => client.page.getByRole('button', { name: 'Photo', exact: true }).click(),
+    trigger: client.page.getByRole('button', { name: 'Take a photo' }),
+  });
 });

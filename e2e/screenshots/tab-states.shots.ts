@@ -60,3 +60,16 @@ test('unknown route', async ({ school, openClient }) => {
   const client = await openClient(await school.createUser(), { path: '/unknown' });
   await client.capture('not-found');
 });
+
+test('render error', async ({ school, stack, openClient }) => {
+  const path = `/homework/${ITEM_ID}`;
+  const client = await openClient(await school.createUser(), {
+    path,
+    beforeLoad: (context) =>
+      context.route(stack.apiUrl + path, async (route) =>
+        route.fulfill({ response: await route.fetch(), status: 200, json: {} }),
+      ),
+  });
+  await expect(client.page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  await client.capture('crash');
+});

@@ -11,7 +11,7 @@ import { VideoView } from './video-view';
 /** A comma-separated list of devices, such as `camera,microphone`. */
 const DENIED_PERMISSIONS_KEY = 'klasno.dev.deniedPermissions';
 
-async function getPermission(device: CaptureDevice): Promise<PermissionStatus> {
+export async function getPermission(device: CaptureDevice): Promise<PermissionStatus> {
   const deniedDevices = localStorage.getItem(DENIED_PERMISSIONS_KEY)?.split(',') ?? [];
   return deniedDevices.includes(device) ? 'denied' : 'granted';
 }
